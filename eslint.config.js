@@ -1,0 +1,58 @@
+const { defineConfig } = require("eslint/config")
+const expoConfig = require("eslint-config-expo/flat")
+const globals = require("globals")
+
+// A layer may import only the layers after it.
+const LAYERS = ["./app", "./components", "./hooks", "./stores", "./services", "./kitchen"]
+const SHIPPED_PATHS = [
+  ...LAYERS,
+  "./assets",
+  "./config",
+  "./extension",
+  "./i18n",
+  "./theme",
+  "./validators",
+  "./index.ts",
+  "./index.web.ts",
+]
+const PLATFORM_SERVICES = ["./services/native", "./services/browser"]
+
+const importZones = [
+  ...LAYERS.slice(1).map((target, index) => ({ target, from: LAYERS.slice(0, index + 1) })),
+  { target: SHIPPED_PATHS, from: ["./dev", "./test", "./scripts"] },
+  { target: ["./app", "./components", "./hooks", "./stores"], from: PLATFORM_SERVICES },
+  { target: "./services/!(native|browser)/**", from: PLATFORM_SERVICES },
+  { target: "./services/native", from: "./services/browser" },
+  { target: "./services/browser", from: "./services/native" },
+]
+
+module.exports = defineConfig([
+  { ignores: ["dist", ".build", "**/.expo", "android", "ios", "public/vendor", "dev/public"] },
+  expoConfig,
+  {
+    settings: {
+      "import/resolver": { typescript: true },
+      "import/ignore": ["node_modules"],
+    },
+    rules: { "import/no-cycle": ["error", { ignoreExternal: true }] },
+  },
+  {
+    files: ["**/*.ts", "**/*.tsx"],
+    ignores: ["**/*.test.*", "test/**"],
+    rules: {
+      "import/no-restricted-paths": ["error", { zones: importZones }],
+      "@typescript-eslint/explicit-module-boundary-types": "error",
+      "@typescript-eslint/no-explicit-any": "error",
+    },
+  },
+  {
+    files: ["kitchen/**"],
+    rules: {
+      "no-restricted-imports": ["error", { patterns: [{ regex: "^(react|expo)(-|/|$)" }] }],
+      "no-restricted-globals": ["error", "window", "document", "navigator", "fetch"],
+      "no-restricted-properties": ["error", { object: "Date", property: "now" }],
+    },
+  },
+  { files: ["**/*.js"], languageOptions: { globals: globals.node } },
+  { files: ["test/phone/**"], languageOptions: { globals: globals.jest } },
+])

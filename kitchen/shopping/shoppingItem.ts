@@ -1,0 +1,19 @@
+import { isObject, isOptional, isString, isTimestamp } from "../records/guards"
+
+/** The fields stored in each version of a shopping item record. */
+export interface ShoppingItemFields {
+  /** The ingredient line, already scaled, or the text that the user typed. */
+  raw: string
+  recipeTitle?: string
+  isChecked: boolean
+  createdAt: string
+}
+
+export function isShoppingItemFields(value: unknown): value is ShoppingItemFields {
+  return (
+    isObject(value) &&
+    isString(value.raw) &&
+    isOptional(value.recipeTitle, isString) &&
+    isTimestamp(value.createdAt)
+  )
+}

@@ -1,0 +1,30 @@
+import pLimit from "p-limit"
+import type { KeyValueStorage, StorageWrite } from "@/services/contracts/storage"
+
+/** In-memory storage. Set `writeError` to make every write reject with it. */
+export function createMemoryStorage(items = new Map<string, string>()) {
+  const locks = new Map<string, ReturnType<typeof pLimit>>()
+
+  function applyWrites(writes: StorageWrite[]) {
+    if (storage.writeError && writes.length > 0) throw storage.writeError
+    for (const [key, value] of writes) {
+      if (value === undefined) items.delete(key)
+      else items.set(key, value)
+    }
+  }
+
+  const storage: KeyValueStorage & { items: Map<string, string>; writeError?: Error } = {
+    items,
+    getItem: async (key) => items.get(key),
+    listEntries: async (keyPrefix) => [...items].filter(([key]) => key.startsWith(keyPrefix)),
+    writeItems: async (writes) => applyWrites(writes),
+    updateItems: async (keys, computeWrites) =>
+      applyWrites(computeWrites(keys.map((key) => items.get(key)))),
+    subscribeToExternalWrites: () => () => {},
+    runExclusive: (lockName, task) => {
+      if (!locks.has(lockName)) locks.set(lockName, pLimit(1))
+      return locks.get(lockName)!(task)
+    },
+  }
+  return storage
+}

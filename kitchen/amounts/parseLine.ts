@@ -1,4 +1,5 @@
 import { parseIngredient } from "parse-ingredient"
+import { findUnit } from "./units"
 
 export interface ParsedLine {
   quantity?: number
@@ -13,7 +14,7 @@ export function parseLine(raw: string): ParsedLine {
   return {
     quantity: parsed?.quantity ?? undefined,
     quantityMax: parsed?.quantity2 ?? undefined,
-    unit: parsed?.unitOfMeasureID ?? undefined,
+    unit: findUnit(parsed?.unitOfMeasureID ?? undefined)?.id,
     name: parsed?.description ?? raw,
   }
 }

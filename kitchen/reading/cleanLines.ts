@@ -1,0 +1,76 @@
+const LINE_BREAK_PATTERN = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/
+// U+200C and U+200D stay, because Persian words and emoji sequences need them.
+const INVISIBLE_PATTERN =
+  /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffc]/g
+const LIGATURE_PATTERN = /[\ufb00-\ufb06]/g
+// The private-use range holds the Symbol and Wingdings bullets of text copied from Word.
+const BULLET_PATTERN =
+  /^(?:[•‣⁃∙·■-◿☐-☒✓✔✅❏-❒➢➤→★☆♦❖⬜🔸🔹\uf020-\uf0ff]\ufe0f?|\[[ xX]?\]|[*+](?= |$)|\*(?=[^*]+$)|[-–—](?![-–—])|o(?= \d)) ?/u
+const MAX_BULLET_COUNT = 3
+const STEP_WORD = "step|schritt|[ée]tape|paso|passo|stap|steg|trinn?|krok"
+const STEP_NUMBER_PATTERN = new RegExp(
+  [
+    `^(?:${STEP_WORD}) ?#?\\d{1,2}(?: ?(?:of|/) ?\\d{1,2})?(?: ?[.):–—-]+ ?| |$)`,
+    "^step (?:one|two|three|four|five|six|seven|eight|nine|ten)(?: ?[.):–—-] ?|$)",
+    "^\\(?\\d{1,2}(?:\\.?\\) ?|\\.- ?|[.:](?: |$|(?=\\p{L})))",
+    "^\\d{1,2} ?[–—-] (?=\\p{L})",
+    "^(?:\\d\\ufe0f?\\u20e3|[①-⑳❶-❿])[.)]? ?",
+  ].join("|"),
+  "iu",
+)
+const SENTENCE_END_PATTERN = /[.!?…。！？]["'”’)\]]{0,3}$/
+const SENTENCE_START_PATTERN = /^["'“‘(¡¿]?\p{Lu}/u
+// Abbreviations that a capitalised word follows within one sentence: "2 Tbsp. Dijon mustard".
+const ABBREVIATION_PATTERN =
+  /(?:^|[\d(¼-¾⅐-⅞-])(?:[tT]|c|[tT](?:bsps?|bls?p?|bs|sps?)|TBSP|TSP|oz|lbs?|pt|qt|pkg|pkt|fl|lg|sm|med|doz|[aA]pprox|ca|No|St|Dr|Mrs?|Ms|vs|e\.g|i\.e|z\.B|bzw|evtl|ggf)\.$/
+
+/** Normalises to NFC, removes invisible characters and collapses whitespace to single spaces. */
+export function tidyLine(line: string): string {
+  return line
+    .replace(INVISIBLE_PATTERN, "")
+    .replace(LIGATURE_PATTERN, (ligature) => ligature.normalize("NFKC"))
+    .normalize("NFC")
+    .replace(/\s+/g, " ")
+    .trim()
+}
+
+/** Splits `text` at every kind of line break and tidies each line. Blank lines are kept. */
+export function splitLines(text: string): string[] {
+  return text.split(LINE_BREAK_PATTERN).map(tidyLine)
+}
+
+/** Removes the leading bullets and tick boxes of a tidied line. */
+export function stripBullet(line: string): string {
+  let text = line
+  for (let count = 0; count < MAX_BULLET_COUNT; count++) text = text.replace(BULLET_PATTERN, "")
+  return text
+}
+
+/** Removes a leading "1.", "2)" or "Step 3:" from a tidied line. "1.5 cups" is unchanged. */
+export function stripStepNumber(line: string): string {
+  return line.replace(STEP_NUMBER_PATTERN, "")
+}
+
+export function endsSentence(text: string): boolean {
+  return (
+    SENTENCE_END_PATTERN.test(text.slice(-4)) &&
+    !ABBREVIATION_PATTERN.test(text.slice(text.lastIndexOf(" ") + 1))
+  )
+}
+
+/** Splits a tidied paragraph into sentences. An abbreviation such as "Tbsp." ends none. */
+export function splitSentences(paragraph: string): string[] {
+  const words = paragraph.split(" ")
+  const sentences: string[] = []
+  let startIndex = 0
+  words.forEach((word, index) => {
+    const isListNumber = index === startIndex && /^\d+\.$/.test(word)
+    const isBoundary =
+      index === words.length - 1 ||
+      (!isListNumber && endsSentence(word) && SENTENCE_START_PATTERN.test(words[index + 1]))
+    if (!isBoundary) return
+    sentences.push(words.slice(startIndex, index + 1).join(" "))
+    startIndex = index + 1
+  })
+  return sentences.filter(Boolean)
+}

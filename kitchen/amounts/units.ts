@@ -77,7 +77,7 @@ function registerUnit(unit: Unit, spellings: string[]): void {
 }
 
 for (const [id, { key, extraSpellings, fractions, smallerUnitId }] of Object.entries(MEASURES)) {
-  const { type, short, alternates, conversionFactor } = unitsOfMeasure[key]
+  const { type, short, alternates = [], conversionFactor } = unitsOfMeasure[key]
   const size = typeof conversionFactor === "number" ? conversionFactor : conversionFactor?.us
   const unit = { id, isMetric: !fractions, fractions: fractions ?? [], smallerUnitId }
   registerUnit(

@@ -1,5 +1,6 @@
+import { isString } from "../../records/guards"
 import type { ElementPredicate } from "./findElements"
-import type { HtmlElement } from "./parseHtml"
+import type { HtmlElement, HtmlNode } from "./parseHtml"
 
 /** A line of text as a browser would lay it out. */
 export interface TextLine {
@@ -20,8 +21,19 @@ const NON_TEXT_TAGS = new Set(
   ),
 )
 
-export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, " ").trim()
+export function isBlockElement(element: HtmlElement): boolean {
+  return BLOCK_TAGS.has(element.tagName)
+}
+
+/** True where a page displays a gap before `element` although its markup has no space there. */
+function startsNewWord(element: HtmlElement, previous?: HtmlNode, next?: HtmlNode): boolean {
+  if (element.tagName === "td" || element.tagName === "th") return true
+  // The numerator of "1<sup>1</sup>/<sub>2</sub>".
+  if (element.tagName === "sup") {
+    return [next, element.children[0]].some((node) => isString(node) && /^\d?[/⁄]/.test(node))
+  }
+  // Adjacent fields, such as <span class="amount"> and <span class="name">, are spaced by CSS.
+  return typeof previous === "object" && previous.attributes.class !== element.attributes.class
 }
 
 /** Lists the non-empty lines inside `root`, less the elements for which `isExcluded` is true. */
@@ -29,18 +41,24 @@ export function extractTextLines(root: HtmlElement, isExcluded?: ElementPredicat
   const lines: TextLine[] = []
   const ancestors: HtmlElement[] = []
   let text = ""
+  let lastCharacter = ""
+  let isGapPending = false
   let container: HtmlElement | undefined
   // The smallest length of `ancestors` since the line's first text.
   let containerDepth = 0
 
   function endLine(): void {
-    if (container) lines.push({ text: collapseWhitespace(text), element: container })
+    if (container) lines.push({ text: text.replace(/\s+/g, " ").trim(), element: container })
     text = ""
     container = undefined
   }
 
   function appendText(fragment: string): void {
+    if (isGapPending && /[\p{L}\p{N}.,:)]/u.test(lastCharacter) && /^[\p{L}\p{N}(]/u.test(fragment))
+      text += " "
     text += fragment
+    lastCharacter = fragment.slice(-1)
+    isGapPending = false
     if (!/\S/.test(fragment)) return
     if (!container) containerDepth = ancestors.length
     container = ancestors[containerDepth - 1]
@@ -54,20 +72,20 @@ export function extractTextLines(root: HtmlElement, isExcluded?: ElementPredicat
   }
 
   function visitElement(element: HtmlElement, isInsidePre: boolean): void {
-    const { tagName } = element
-    const isBlock = BLOCK_TAGS.has(tagName)
-    const isPreformatted = isInsidePre || tagName === "pre"
+    const { children } = element
+    const isBlock = isBlockElement(element)
+    const isPreformatted = isInsidePre || element.tagName === "pre"
     if (isBlock) endLine()
-    else if (tagName === "td" || tagName === "th") text += " "
     ancestors.push(element)
-    for (const child of element.children) {
-      if (typeof child !== "string") {
-        if (!NON_TEXT_TAGS.has(child.tagName) && !isExcluded?.(child)) {
-          visitElement(child, isPreformatted)
-        }
-      } else if (isPreformatted) appendPreformattedText(child)
-      else appendText(child)
-    }
+    children.forEach((child, index) => {
+      if (isString(child)) {
+        if (isPreformatted) appendPreformattedText(child)
+        else appendText(child)
+      } else if (!NON_TEXT_TAGS.has(child.tagName) && !isExcluded?.(child)) {
+        if (startsNewWord(child, children[index - 1], children[index + 1])) isGapPending = true
+        visitElement(child, isPreformatted)
+      }
+    })
     ancestors.pop()
     containerDepth = Math.min(containerDepth, ancestors.length)
     if (isBlock) endLine()

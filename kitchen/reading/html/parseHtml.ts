@@ -14,10 +14,17 @@ export type HtmlNode = HtmlElement | string
 // Deeper elements become siblings, as in browsers, so that recursion over a tree is always safe.
 const MAX_DEPTH = 128
 
-function buildTree(html: string, stopsAfterFirstElement: boolean): HtmlElement {
+interface ParsedHtml {
+  root: HtmlElement
+  /** The index in the source at which parsing stopped. */
+  endIndex: number
+}
+
+function buildTree(html: string, stopsAfterFirstElement: boolean): ParsedHtml {
   const root: HtmlElement = { tagName: "", attributes: {}, children: [] }
   let parent = root
   let depth = 0
+  let endIndex = html.length
   const parser: Parser = new Parser({
     onopentag(tagName, attributes) {
       const element: HtmlElement = { tagName, attributes, children: [], parent }
@@ -31,22 +38,25 @@ function buildTree(html: string, stopsAfterFirstElement: boolean): HtmlElement {
       if (lastIndex >= 0 && typeof children[lastIndex] === "string") children[lastIndex] += text
       else children.push(text)
     },
-    onclosetag() {
+    onclosetag(_tagName, isImplied) {
       if (depth <= MAX_DEPTH) parent = parent.parent ?? root
       depth -= 1
-      if (depth === 0 && stopsAfterFirstElement) parser.pause()
+      if (depth > 0 || isImplied || !stopsAfterFirstElement) return
+      endIndex = parser.endIndex
+      parser.pause()
     },
   })
   parser.end(html)
-  return root
+  return { root, endIndex }
 }
 
 /** Parses a document or a fragment. Malformed markup never throws. */
 export function parseHtml(html: string): HtmlElement {
-  return buildTree(html, false)
+  return buildTree(html, false).root
 }
 
 /** Parses only the element whose start tag is at `startIndex`, and returns a root that holds it. */
-export function parseElementAt(html: string, startIndex: number): HtmlElement {
-  return buildTree(html.slice(startIndex), true)
+export function parseElementAt(html: string, startIndex: number): ParsedHtml {
+  const { root, endIndex } = buildTree(html.slice(startIndex), true)
+  return { root, endIndex: startIndex + endIndex }
 }

@@ -1,9 +1,74 @@
 import type { Draft } from "../../recipe/draft"
+import { parseHtml } from "../html/parseHtml"
 import { findJsonLd } from "./findJsonLd"
+import { findMicrodata } from "./findMicrodata"
+import { isCompleteDraft, mergeDrafts } from "./mergeDrafts"
+import { isSameTitle, readDocumentTitle } from "./pageMetadata"
+import { readPageLayout } from "./readPageLayout"
 import { readSchemaRecipes } from "./readSchemaRecipes"
+import { completeIngredients, readCardNotes } from "./recipeCard"
+import { resolveWebUrl } from "./resolveWebUrl"
 
-/** Reads the recipe on a web page. `url` is "" for a saved file. */
+// A post may give a dish with its sauce and its side. More recipes than this make a listing.
+const MAX_POST_RECIPE_COUNT = 3
+
+function countTitles(drafts: Draft[]): number {
+  return new Set(drafts.map(({ title }) => title)).size
+}
+
+function hasIngredients(draft: Draft): boolean {
+  return draft.ingredients.length > 0
+}
+
+/** Chooses the page's own recipe. The others are usually teasers for other pages. */
+function chooseDraft(drafts: Draft[], documentTitle: string): Draft | undefined {
+  const titledDrafts = drafts.filter(({ title }) => isSameTitle(title, documentTitle))
+  return (
+    titledDrafts.find(isCompleteDraft) ??
+    [...titledDrafts, ...drafts].find(hasIngredients) ??
+    (countTitles(drafts) === 1 ? drafts[0] : titledDrafts[0])
+  )
+}
+
+function isListing(drafts: Draft[], documentTitle: string): boolean {
+  return (
+    countTitles(drafts.filter(hasIngredients)) > MAX_POST_RECIPE_COUNT &&
+    !drafts.some(({ title }) => isSameTitle(title, documentTitle))
+  )
+}
+
+/** Parses the page, and fills the gaps of its JSON-LD from microdata and then from its text. */
+function readWholePage(html: string, url: string, jsonLdDrafts: Draft[]): Draft | undefined {
+  const root = parseHtml(html)
+  const documentTitle = readDocumentTitle(root)
+  const microdataDrafts = readSchemaRecipes(findMicrodata(root), url)
+  if (isListing([...jsonLdDrafts, ...microdataDrafts], documentTitle)) return undefined
+
+  const jsonLdDraft = chooseDraft(jsonLdDrafts, documentTitle)
+  const microdataDraft = chooseDraft(microdataDrafts, documentTitle)
+  const structuredDraft = microdataDraft ? mergeDrafts(jsonLdDraft, microdataDraft) : jsonLdDraft
+  const draft = mergeDrafts(structuredDraft, readPageLayout(root, url))
+  const hasSteps = draft.steps.length > 0
+  if (!hasIngredients(draft) || (!hasSteps && !structuredDraft)) return undefined
+  const isGuessed =
+    draft.ingredients !== structuredDraft?.ingredients || draft.steps !== structuredDraft.steps
+  return { ...draft, needsReview: isGuessed || !hasSteps }
+}
+
+/** Reads the recipe on a web page, if it has one. `url` is "" for a saved file. */
 export function readPage(html: string, url: string): Draft | undefined {
-  const [draft] = readSchemaRecipes(findJsonLd(html))
-  return draft && { ...draft, categoryNames: undefined, sourceUrl: url || undefined }
+  const pageUrl = resolveWebUrl(url, "") ? url : ""
+  const jsonLdDrafts = readSchemaRecipes(findJsonLd(html), pageUrl)
+  const completeDrafts = jsonLdDrafts.filter(isCompleteDraft)
+  const draft =
+    countTitles(completeDrafts) === 1
+      ? completeDrafts[0]
+      : readWholePage(html, pageUrl, jsonLdDrafts)
+  if (!draft) return undefined
+  return {
+    ...draft,
+    ingredients: completeIngredients(draft.ingredients, html),
+    notes: readCardNotes(html) ?? draft.notes,
+    sourceUrl: pageUrl || draft.sourceUrl,
+  }
 }

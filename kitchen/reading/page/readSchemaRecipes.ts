@@ -1,36 +1,110 @@
 import type { Draft } from "../../recipe/draft"
-import { formatHeading } from "../../recipe/sections"
 import { isObject, isString } from "../../records/guards"
-import { extractLines } from "../html/extractText"
-import { parseHtml } from "../html/parseHtml"
+import { parseDuration } from "../parseDuration"
+import { parseYield } from "../parseYield"
+import { readSchemaIngredients, readSchemaSteps } from "./readSchemaLists"
+import { resolveWebUrl } from "./resolveWebUrl"
+import {
+  MAX_SCHEMA_DEPTH,
+  type SchemaNode,
+  hasType,
+  listValues,
+  normalizeKeys,
+  readLiteralLines,
+  readTexts,
+} from "./schemaValues"
 
-const MAX_DEPTH = 32
-
-function readLines(value: unknown, depth = 0): string[] {
-  if (depth > MAX_DEPTH) return []
-  if (isString(value)) return extractLines(parseHtml(value.replace(/\n/g, "<br>")))
-  if (Array.isArray(value)) return value.flatMap((item) => readLines(item, depth + 1))
-  if (!isObject(value)) return []
-  if (!value.itemListElement) return readLines(value.text ?? value.url ?? value.name, depth + 1)
-  return [
-    ...readLines(value.name, depth + 1).map(formatHeading),
-    ...readLines(value.itemListElement, depth + 1),
-  ]
+function listNodes(json: unknown): SchemaNode[] {
+  const nodes: SchemaNode[] = []
+  function visitValue(value: unknown, depth: number): void {
+    if (typeof value !== "object" || value === null || depth > MAX_SCHEMA_DEPTH) return
+    if (isObject(value)) nodes.push(value)
+    for (const child of Object.values(value)) visitValue(child, depth + 1)
+  }
+  visitValue(json, 0)
+  return nodes
 }
 
-function findRecipeNodes(value: unknown, depth = 0): Record<string, unknown>[] {
-  if (depth > MAX_DEPTH || typeof value !== "object" || value === null) return []
-  if (isObject(value) && [value["@type"]].flat().includes("Recipe")) return [value]
-  return Object.values(value).flatMap((child) => findRecipeNodes(child, depth + 1))
+/** Reads text, or a `QuantitativeValue` or `Duration` object, as text. */
+function readQuantities(value: unknown): string[] {
+  return listValues(value).map((item) => {
+    const parts = isObject(item) ? [item, item.value ?? item.maxValue, item.unitText] : item
+    return readTexts(parts).join(" ")
+  })
 }
 
-/** Reads every schema.org Recipe in `json`, at any position. */
-export function readSchemaRecipes(json: unknown): Draft[] {
-  return findRecipeNodes(json).map((node) => ({
-    title: readLines(node.name).join(" "),
-    ingredients: readLines(node.recipeIngredient),
-    steps: readLines(node.recipeInstructions),
-    imageUrl: readLines(node.image)[0],
-    categoryNames: readLines(node.recipeCategory),
-  }))
+function readMinutes(value: unknown): number | undefined {
+  return readQuantities(value).map(parseDuration).find(Boolean)
+}
+
+function readYield(value: unknown): Pick<Draft, "servings" | "yieldText"> {
+  const texts = readQuantities(value)
+  // In ["24", "24 cookies"] the number only repeats the text. In ["8", "1 loaf"] it is the servings.
+  const repeatsNumber = /^\d+$/.test(texts[0]) && texts[1]?.match(/\d+/)?.[0] === texts[0]
+  const yields = texts.slice(repeatsNumber ? 1 : 0).map(parseYield)
+  return {
+    servings: yields.find(({ servings }) => servings)?.servings,
+    yieldText: yields.find(({ yieldText }) => yieldText)?.yieldText,
+  }
+}
+
+function readImageUrl(
+  value: unknown,
+  imagesById: Map<unknown, SchemaNode>,
+  baseUrl: string,
+): string | undefined {
+  for (const item of listValues(value)) {
+    const image = imagesById.get(isObject(item) ? item["@id"] : item) ?? item
+    const [url] = listValues(isObject(image) ? image.contentUrl || image.url : image)
+    const imageUrl = isString(url) ? resolveWebUrl(url.replace(/&amp;/g, "&"), baseUrl) : undefined
+    if (imageUrl) return imageUrl
+  }
+  return undefined
+}
+
+function readCategoryNames(value: unknown): string[] {
+  const names = readTexts(value).flatMap((text) => text.split(/ ?, ?/))
+  return [...new Set(names)].filter(Boolean)
+}
+
+/**
+ * Reads every schema.org Recipe in `json`, at any position. `pageUrl` is given for a web page's
+ * data: it resolves relative links, and the site's description and categories are then left out.
+ */
+export function readSchemaRecipes(json: unknown, pageUrl?: string): Draft[] {
+  const nodes = listNodes(json)
+  const imagesById = new Map(
+    nodes
+      .filter(
+        (node) => node["@id"] && (node.url || node.contentUrl) && hasType(node, "imageobject"),
+      )
+      .map((node) => [node["@id"], node]),
+  )
+  const isFromPage = pageUrl !== undefined
+
+  function readRecipe(recipe: SchemaNode): Draft {
+    const sourceUrl = isString(recipe.url) ? resolveWebUrl(recipe.url, pageUrl ?? "") : undefined
+    const images = [recipe.image, recipe.thumbnailurl, recipe.imageurl]
+    const notes = [isFromPage ? undefined : recipe.description, recipe.recipenotes, recipe.notes]
+    return {
+      title: readTexts([recipe.name, recipe.headline])[0] ?? "",
+      ingredients: readSchemaIngredients(
+        recipe.recipeingredient ?? recipe.recipeingredients ?? recipe.ingredients,
+      ),
+      steps: readSchemaSteps(recipe.recipeinstructions ?? recipe.instructions ?? recipe.step),
+      notes: listValues(notes).flatMap(readLiteralLines).join("\n") || undefined,
+      ...readYield(recipe.recipeyield ?? recipe.yield),
+      prepMin: readMinutes(recipe.preptime),
+      cookMin: readMinutes(recipe.cooktime),
+      totalMin: readMinutes(recipe.totaltime),
+      imageUrl: readImageUrl(images, imagesById, pageUrl || (sourceUrl ?? "")),
+      sourceUrl,
+      categoryNames: isFromPage ? undefined : readCategoryNames(recipe.recipecategory),
+    }
+  }
+
+  return nodes
+    .filter((node) => hasType(node, "recipe"))
+    .map((node) => readRecipe(normalizeKeys(node)))
+    .filter(({ title, ingredients, steps }) => title || ingredients.length + steps.length > 0)
 }

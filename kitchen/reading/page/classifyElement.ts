@@ -1,0 +1,53 @@
+import { findElement } from "../html/findElements"
+import type { HtmlElement } from "../html/parseHtml"
+import type { SectionKind } from "../text/sectionLabels"
+
+// The classes of these elements describe the whole page: "has-comments", "tag-five-ingredients".
+const PAGE_TAGS = new Set(["html", "body", "main"])
+const BOILERPLATE_TAGS = new Set(["nav", "figcaption", "dialog"])
+const EMPHASIS_TAGS = new Set(["b", "strong", "u", "dt", "th", "legend", "summary", "caption"])
+const BOILERPLATE_PATTERN =
+  /(?:^|\s)(?!(?:has|no|with|is|tag|category)[-_])(?:[a-z]+[-_]+){0,3}(?:comments?|commentlist|reviews?|ads?|advert\w*|share|sharing|sharedaddy|social|newsletter|subscribe|related|breadcrumbs?|promo|caption|tooltip|rating)(?![a-z])/
+const SCREEN_READER_PATTERN = /sr-only|screen-reader|visually-?hidden/
+const MAX_NAME_LENGTH = 500
+
+/** The element's class, id and microdata property in lower case, with camel case hyphenated. */
+function getNames({ tagName, attributes }: HtmlElement): string {
+  const { class: className = "", id = "", itemprop = "" } = attributes
+  if (PAGE_TAGS.has(tagName) || /\b(?:hentry|type-post)\b/.test(className)) return ""
+  return `${itemprop} ${id} ${className}`
+    .slice(0, MAX_NAME_LENGTH)
+    .replace(/([a-z])(?=[A-Z])/g, "$1-")
+    .toLowerCase()
+}
+
+function isMainContent(element: HtmlElement): boolean {
+  return element.tagName === "h1" || getMarkedKind(element) === "ingredients"
+}
+
+/** True for navigation, advertisements, sharing buttons, captions and readers' comments. */
+export function isBoilerplate(element: HtmlElement): boolean {
+  const names = getNames(element)
+  if (element.tagName === "span" && SCREEN_READER_PATTERN.test(names)) return true
+  const isSuspect = BOILERPLATE_TAGS.has(element.tagName) || BOILERPLATE_PATTERN.test(names)
+  return isSuspect && !findElement(element, isMainContent)
+}
+
+export function isEmphasis(element: HtmlElement): boolean {
+  return (
+    EMPHASIS_TAGS.has(element.tagName) ||
+    /(?:title|heading|header|headline|group-?name)(?![\w-])/i.test(element.attributes.class ?? "")
+  )
+}
+
+/** The recipe section that the element's names mark. Names that mark two sections mark none. */
+export function getMarkedKind(element: HtmlElement): SectionKind | undefined {
+  const names = getNames(element)
+  const marksIngredients = /ingredient|zutaten/.test(names)
+  const marksSteps =
+    /instruction|(?<!flex-)direction(?!-(?:row|col|xs))|method|preparation(?![-_]*time)|zubereitung|steps?(?![a-z])/.test(
+      names,
+    )
+  if (marksIngredients === marksSteps) return undefined
+  return marksIngredients ? "ingredients" : "steps"
+}

@@ -1,0 +1,62 @@
+import type { Draft } from "../../recipe/draft"
+import { isHeading } from "../../recipe/sections"
+import { endsSentence } from "../cleanLines"
+import { listWords, measureCoverage } from "./compareText"
+
+const MIN_AMOUNT_SHARE = 0.25
+// Some sites publish only a summary, the first steps, or the whole method as one paragraph.
+const MAX_SUMMARY_STEP_COUNT = 2
+
+function hasAmounts(ingredients: string[]): boolean {
+  const lines = ingredients.filter((line) => !isHeading(line))
+  return lines.filter((line) => /\p{N}/u.test(line)).length > lines.length * MIN_AMOUNT_SHARE
+}
+
+function containsText(lines: string[], otherLines: string[], minCoverage: number): boolean {
+  const words = new Set(listWords(lines.join(" ")))
+  return measureCoverage(listWords(otherLines.join(" ")), words) >= minCoverage
+}
+
+function chooseIngredients(primary: string[], fallback: string[]): string[] {
+  if (primary.length === 0) return fallback
+  const addsAmounts = !hasAmounts(primary) && hasAmounts(fallback)
+  return addsAmounts && containsText(fallback, primary, 0.7) ? fallback : primary
+}
+
+function chooseSteps(primary: string[], fallback: string[]): string[] {
+  if (primary.length === 0) return fallback
+  if (primary.length > MAX_SUMMARY_STEP_COUNT || fallback.length <= primary.length) return primary
+  const lengthRatio = fallback.join(" ").length / primary.join(" ").length
+  const isSameMethod = containsText(fallback, primary, 0.9)
+  const isOneParagraph = primary.length === 1
+  const isTruncated =
+    lengthRatio > 2 && (isSameMethod || (isOneParagraph && !endsSentence(primary[0])))
+  const isUnsplit = isOneParagraph && isSameMethod && lengthRatio < 1.1
+  return isTruncated || isUnsplit ? fallback : primary
+}
+
+/** True where `mergeDrafts` would keep the draft's title, ingredients and steps in every case. */
+export function isCompleteDraft({ title, ingredients, steps }: Draft): boolean {
+  return title !== "" && hasAmounts(ingredients) && steps.length > MAX_SUMMARY_STEP_COUNT
+}
+
+/** Fills the gaps of `primary` from a less reliable reading of the same page. */
+export function mergeDrafts(primary: Draft | undefined, fallback: Draft): Draft {
+  if (!primary) return fallback
+  const { servings, yieldText } = primary.servings || primary.yieldText ? primary : fallback
+  const { prepMin, cookMin, totalMin } =
+    primary.prepMin || primary.cookMin || primary.totalMin ? primary : fallback
+  return {
+    title: primary.title || fallback.title,
+    ingredients: chooseIngredients(primary.ingredients, fallback.ingredients),
+    steps: chooseSteps(primary.steps, fallback.steps),
+    notes: primary.notes ?? fallback.notes,
+    imageUrl: primary.imageUrl ?? fallback.imageUrl,
+    sourceUrl: primary.sourceUrl ?? fallback.sourceUrl,
+    servings,
+    yieldText,
+    prepMin,
+    cookMin,
+    totalMin,
+  }
+}

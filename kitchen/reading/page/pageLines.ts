@@ -1,0 +1,123 @@
+import { findUnit } from "../../amounts/units"
+import { formatHeading, isHeading } from "../../recipe/sections"
+import { endsSentence, stripStepNumber, tidyLine } from "../cleanLines"
+import { extractTextLines, isBlockElement } from "../html/extractText"
+import type { HtmlElement } from "../html/parseHtml"
+import type { SectionKind } from "../text/sectionLabels"
+import { getMarkedKind, isBoilerplate, isEmphasis } from "./classifyElement"
+
+/** The `headingLevel` of a line that is emphasised without being an h1 to h6. */
+export const EMPHASIS_LEVEL = 7
+
+const MAX_ROW_LINE_COUNT = 4
+const MIN_SENTENCE_LENGTH = 25
+const MIN_PARAGRAPH_LENGTH = 100
+
+/** What the elements around a line say about it. */
+interface LineContext {
+  /** The innermost list item, or else the innermost block element. */
+  block: HtmlElement
+  /** Equal for lines whose blocks have the same tag name and depth, as the rows of a list do. */
+  signature: string
+  depth: number
+  headingLevel?: number
+  /** The whole line is a link or a button. */
+  isControl: boolean
+  /** The section named by the class, id or microdata of the nearest ancestor that names one. */
+  markedKind?: SectionKind
+}
+
+export interface PageLine extends LineContext {
+  text: string
+}
+
+function extendContext(parent: LineContext, element: HtmlElement): LineContext {
+  const { tagName } = element
+  const depth = parent.depth + 1
+  const startsBlock = tagName === "li" || (isBlockElement(element) && !isListItem(parent))
+  const emphasisLevel = isEmphasis(element) ? EMPHASIS_LEVEL : undefined
+  const inheritedLevel =
+    parent.headingLevel === EMPHASIS_LEVEL && isBlockElement(element)
+      ? undefined
+      : parent.headingLevel
+  return {
+    block: startsBlock ? element : parent.block,
+    signature: startsBlock ? `${tagName} ${depth}` : parent.signature,
+    depth,
+    headingLevel: /^h[1-6]$/.test(tagName) ? Number(tagName[1]) : (inheritedLevel ?? emphasisLevel),
+    isControl: parent.isControl || tagName === "a" || tagName === "button",
+    markedKind: getMarkedKind(element) ?? parent.markedKind,
+  }
+}
+
+/** Lists the lines of `root`, less navigation, advertisements and readers' comments. */
+export function listPageLines(root: HtmlElement): PageLine[] {
+  const rootContext = { block: root, signature: "", depth: 0, isControl: false }
+  const contexts = new Map([[root, extendContext(rootContext, root)]])
+  function getContext(element: HtmlElement): LineContext {
+    const context =
+      contexts.get(element) ?? extendContext(getContext(element.parent ?? root), element)
+    contexts.set(element, context)
+    return context
+  }
+  return extractTextLines(root, isBoilerplate)
+    .map(({ text, element }) => ({ text: tidyLine(text), ...getContext(element) }))
+    .filter(({ text }) => /[\p{L}\p{N}]/u.test(text))
+}
+
+export function isListItem(line: Pick<PageLine, "block">): boolean {
+  return line.block.tagName === "li"
+}
+
+export function isProse({ text, headingLevel, isControl }: PageLine): boolean {
+  if (headingLevel || isControl) return false
+  return text.length >= (endsSentence(text) ? MIN_SENTENCE_LENGTH : MIN_PARAGRAPH_LENGTH)
+}
+
+/** The text of `line`, in the form of a section heading where the page displays it as one. */
+export function formatLine({ text, headingLevel }: PageLine): string {
+  if (!headingLevel || endsSentence(text)) return text
+  const heading = formatHeading(stripStepNumber(text))
+  return isHeading(heading) ? heading : text
+}
+
+function isAmountOnly(text: string): boolean {
+  const unit = text.replace(/^[\p{N}\s.,/⁄–-]+/u, "")
+  return unit === "" || findUnit(unit) !== undefined
+}
+
+function getRowElement(line: PageLine): HtmlElement | undefined {
+  return isListItem(line) ? line.block : line.block.parent
+}
+
+function joinRow(row: PageLine[]): PageLine[] {
+  if (row.length === 1 || row.length > MAX_ROW_LINE_COUNT) return row
+  const texts = row.map(({ text }) => text)
+  const amounts = texts.filter(isAmountOnly)
+  const names = texts.filter((text) => !isAmountOnly(text))
+  const isOneIngredient = isListItem(row[0])
+    ? amounts.length > 0 || !names.slice(1).some((name) => /^\p{N}/u.test(name))
+    : amounts.length > 0 && names.length <= 1
+  if (!isOneIngredient) return row
+  const block = getRowElement(row[0]) ?? row[0].block
+  return [
+    {
+      ...row[0],
+      block,
+      text: [...amounts, ...names].join(" "),
+      headingLevel: undefined,
+      isControl: false,
+    },
+  ]
+}
+
+/** Joins an ingredient's amount, name and remark where the page puts each in its own block. */
+export function joinIngredientRows(lines: PageLine[]): PageLine[] {
+  const rows: PageLine[][] = []
+  lines.forEach((line, index) => {
+    if (index > 0 && getRowElement(line) === getRowElement(lines[index - 1]))
+      rows[rows.length - 1].push(line)
+    else rows.push([line])
+  })
+  return rows.flatMap(joinRow)
+}

@@ -1,0 +1,76 @@
+import { formatHeading, isHeading } from "../../recipe/sections"
+import { isObject, isString } from "../../records/guards"
+import { endsSentence, stripStepNumber } from "../cleanLines"
+import { getSectionKind } from "../text/sectionLabels"
+import { cleanIngredients, cleanSteps } from "./cleanRecipeLines"
+import { getComparisonKey } from "./compareText"
+import {
+  MAX_SCHEMA_DEPTH,
+  type SchemaNode,
+  hasType,
+  listValues,
+  normalizeKeys,
+  readLiteralLines,
+  readTexts,
+} from "./schemaValues"
+
+type ItemReader = (node: SchemaNode) => string[]
+
+function readHeading(name: string): string[] {
+  const text = stripStepNumber(name).replace(/[.!]$/, "")
+  const heading = formatHeading(text)
+  return isHeading(heading) && !getSectionKind(text) ? [heading] : []
+}
+
+/** Flattens nested `ItemList`s and `HowToSection`s. The name of each becomes a heading. */
+function readList(value: unknown, readItem: ItemReader, depth = 0): string[] {
+  if (depth > MAX_SCHEMA_DEPTH) return []
+  return listValues(value).flatMap((item) => {
+    const node = isObject(item) && !("@value" in item) ? normalizeKeys(item) : { text: item }
+    const lines = readList(node.itemlistelement ?? node.item ?? node.steps, readItem, depth + 1)
+    if (lines.length === 0) return readItem(node)
+    return [...readHeading(readTexts(node.name).join(" ")), ...lines]
+  })
+}
+
+function readIngredient(node: SchemaNode): string[] {
+  if (node.text) return listValues(node.text).flatMap(readLiteralLines)
+  const quantity = node.value ?? node.requiredquantity ?? node.quantity ?? node.amount
+  return [readTexts([quantity, node.unittext ?? node.unit, node.name]).join(" ")]
+}
+
+/** Joins the lines of a paragraph that was wrapped in mid-sentence. */
+function joinWrappedLines(lines: string[]): string[] {
+  const paragraphs: string[] = []
+  lines.forEach((line, index) => {
+    const isContinuation =
+      index > 0 &&
+      !endsSentence(lines[index - 1]) &&
+      !lines[index - 1].endsWith(":") &&
+      /^[\p{Ll}(]/u.test(line)
+    if (isContinuation) paragraphs[paragraphs.length - 1] += ` ${line}`
+    else paragraphs.push(line)
+  })
+  return paragraphs
+}
+
+function readStep(node: SchemaNode): string[] {
+  const name = readTexts(node.name).join(" ")
+  const lines = joinWrappedLines(
+    listValues(node.text || node.description).flatMap(readLiteralLines),
+  )
+  if (lines.length === 0) return hasType(node, "howtosection") ? readHeading(name) : [name]
+  // Most sites fill `name` with the step's own text, or with its first words.
+  const repeatsText = !name || getComparisonKey(lines.join(" ")).includes(getComparisonKey(name))
+  return repeatsText ? lines : [...readHeading(name), ...lines]
+}
+
+export function readSchemaIngredients(value: unknown): string[] {
+  const lines = readList(value, readIngredient)
+  const isOneLineList = isString(value) && lines.length === 1
+  return cleanIngredients(isOneLineList ? lines[0].split(/[,;] (?=[\d¼-¾⅐-⅞])/) : lines)
+}
+
+export function readSchemaSteps(value: unknown): string[] {
+  return cleanSteps(readList(value, readStep))
+}

@@ -1,4 +1,4 @@
-import { parseLine } from "../amounts/parseLine"
+import { NUMBER_SOURCE, parseNumber } from "../amounts/numbers"
 import { foldText } from "../text/foldText"
 import { tidyLine } from "./cleanLines"
 
@@ -24,14 +24,18 @@ const WORDED_DURATIONS: [pattern: RegExp, replacement: string][] = [
   [/\ban? (?=hour|day|minute)/, "1 "],
 ]
 
-const NUMBER = "(?:\\d+[ -])?\\d+[/⁄]\\d+|(?:\\d+ ?)?[¼-¾⅐-⅞]|\\d*[.,]?\\d+"
 const RANGE_SEPARATOR = " ?(?:[–—-]|to|or|bis|a|tot) ?"
 const TERM_PATTERN = new RegExp(
-  `(${NUMBER})(?:${RANGE_SEPARATOR}(${NUMBER}))?\\+?[ -]?(\\p{L}*)`,
+  `(${NUMBER_SOURCE})(?:${RANGE_SEPARATOR}(${NUMBER_SOURCE}))?\\+?[ -]?(\\p{L}*)`,
   "gu",
 )
 const RANGE_SEPARATOR_PATTERN = new RegExp(`^\\.?${RANGE_SEPARATOR}$`)
-const BARE_NUMBER_PATTERN = new RegExp(`^(?:${NUMBER})(?:${RANGE_SEPARATOR}(?:${NUMBER}))?$`)
+const BARE_NUMBER_PATTERN = new RegExp(`^${NUMBER_SOURCE}(?:${RANGE_SEPARATOR}${NUMBER_SOURCE})?$`)
+const FILLER_WORD_PATTERN = /^(?:about|approx\w*|around|ca|under|less|than|and|to|or|bis|und|et)$/
+
+function findUnitMinutes(word: string): number | undefined {
+  return TIME_UNITS.find(([pattern]) => pattern.test(word))?.[1]
+}
 
 /** Rewrites ISO 8601, clock and worded forms as terms of a number and a unit. */
 function normalizeDuration(text: string): string {
@@ -58,14 +62,23 @@ export function parseDuration(text: string): number | undefined {
   let previousEndIndex = 0
   for (const match of duration.matchAll(TERM_PATTERN)) {
     const [term, lowerBound, upperBound, unit] = match
-    const unitMinutes = TIME_UNITS.find(([pattern]) => pattern.test(unit))?.[1]
+    const unitMinutes = findUnitMinutes(unit)
     if (!unitMinutes) continue
     const separator = duration.slice(previousEndIndex, match.index)
     if (RANGE_SEPARATOR_PATTERN.test(separator)) totalMinutes = 0
     else if (totalMinutes > 0 && !/^[., ]*(?:and|und|et|y|e|en|&|\+)? ?$/.test(separator)) break
-    totalMinutes += (parseLine(`${upperBound ?? lowerBound} minutes`).quantity ?? 0) * unitMinutes
+    totalMinutes += parseNumber(upperBound ?? lowerBound) * unitMinutes
     previousEndIndex = match.index + term.length
   }
   const minutes = Math.max(1, Math.round(totalMinutes))
   return totalMinutes > 0 && Number.isSafeInteger(minutes) ? minutes : undefined
+}
+
+/** True when `text` is a duration and says nothing else: "about 1 hr", but not "1 hr at 180°C". */
+export function isDuration(text: string): boolean {
+  const words = normalizeDuration(foldText(text)).match(/\p{L}+/gu) ?? []
+  return (
+    /\p{N}|hour/iu.test(text) &&
+    words.every((word) => findUnitMinutes(word) || FILLER_WORD_PATTERN.test(word))
+  )
 }

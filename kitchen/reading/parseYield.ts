@@ -5,16 +5,17 @@ import { foldText } from "../text/foldText"
 import { tidyLine } from "./cleanLines"
 
 const MAX_TEXT_LENGTH = 200
-const SERVING_NOUN =
+/** Regular expression source for the words that count people. */
+export const SERVING_NOUN_SOURCE =
   "serves|servings?|serving\\(s\\)|helpings?|people|persons?|adults|guests|portions?|portion\\(s\\)|portione[nr]|porsjoner|persone[nr]?|personnes?|personas?|pers|parts|porciones|raciones|comensales|porzioni|porties|por[cç][oõ]es|pessoas|porcj[ei]"
 const LABEL_PATTERN = new RegExp(
-  `^(?:(?:this )?recipe |number of )?(?:(?:${SERVING_NOUN}|serve|feeds|yields?|makes|enough|for|für|pour|para|per|voor|ergibt|rendimento|rinde|dosi)(?: ?[:=–—-] ?| |$|(?=\\d))){1,3}`,
+  `^(?:(?:this )?recipe |number of )?(?:(?:${SERVING_NOUN_SOURCE}|serve|feeds|yields?|makes|enough|for|für|pour|para|per|voor|ergibt|rendimento|rinde|dosi)(?: ?[:=–—-] ?| |$|(?=\\d))){1,3}`,
   "i",
 )
 const APPROXIMATION_PATTERN = /^(?:about|approx(?:imately|\.)?|around|roughly|up to|ca\.?|~) ?/
 const COUNT = "(?:\\d+(?:\\.0+)?|[a-z]+)"
 const SERVING_COUNT_PATTERN = new RegExp(
-  `^(${COUNT})((?: ?[–—-] ?| (?:to|or|a|bis|tot) )${COUNT})?(?: ?(?:${SERVING_NOUN}))?($|,? (?:as|with|generous\\w*|hungry)\\b| ?[(;+]|, )`,
+  `^(${COUNT})((?: ?[–—-] ?| (?:to|or|a|bis|tot) )${COUNT})?(?: ?(?:${SERVING_NOUN_SOURCE}))?($|,? (?:as|with|generous\\w*|hungry)\\b| ?[(;+]|, )`,
 )
 
 /**

@@ -1,10 +1,148 @@
-import { parseLine } from "../../amounts/parseLine"
-import { stripBullet, stripStepNumber, tidyLine } from "../cleanLines"
+import { NUMBER_SOURCE } from "../../amounts/numbers"
+import { findUnit } from "../../amounts/units"
+import { isHeading } from "../../recipe/sections"
+import { endsSentence, stripBullet, stripStepNumber, tidyLine } from "../cleanLines"
+import { isAside, isGreeting } from "./surroundings"
+import {
+  ADVERBS,
+  AMBIGUOUS_VERBS,
+  CLAUSE_OPENERS,
+  COOKING_VERBS,
+  FOOD_WORDS,
+  FUNCTION_WORDS,
+  GENERAL_VERBS,
+  KITCHEN_WORDS,
+  countWords,
+  listWords,
+} from "./vocabulary"
 
-/** True when `line` reads as an ingredient with no context. */
+/** What a line looks like without its context. */
+export type LineKind =
+  | "measured" // "2 cups flour", "3 eggs"
+  | "counted" // "2 quinces", "12 High Street"
+  | "unmeasured" // "Salt, to taste", "A knob of lard"
+  | "food" // "Olive oil", "Banana Bread"
+  | "phrase" // "Sumac", "Margaret"
+  | "heading" // "For the sauce"
+  | "instruction" // "Stir well."
+  | "cookingProse" // "The dough will be sticky."
+  | "prose" // Any other sentence, in any language.
+  | "conversation" // "Hi Jo,", "I hope you are well."
+  | "aside" // See isAside.
+
+const MAX_CLASSIFIED_LENGTH = 400
+const MAX_PHRASE_WORD_COUNT = 12
+const MAX_FOOD_WORD_COUNT = 20
+
+const LEADING_AMOUNT_PATTERN = new RegExp(
+  `^(?:(?:about|approx\\.?|ca\\.?|scant|optional:) |[~(])?${NUMBER_SOURCE}`,
+  "i",
+)
+const NON_AMOUNT_PATTERN =
+  /^(?:about )?\d+(?:(?: ?[–-] ?| to )\d+)?(?:(?:st|nd|rd|th)\b|[ -]?(?:(?:min(?:ute)?s?|hours?|hrs?|days?|weeks?|years?|degrees|ingredients?|[ap]m)\b|[°º]))/i
+const MEASURE_PATTERN = /[\d¼-¾⅐-⅞] ?(\p{L}+)/gu
+const TRAILING_AMOUNT_PATTERN = /[,:=–—-] ?[\d¼-¾⅐-⅞][\d/.,]{0,4}(?: ?\p{L}+\.?){0,2}$| x ?\d+$/u
+const INGREDIENT_CUE_PATTERN =
+  /\b(?:to taste|as (?:needed|required|desired)|optional|to (?:serve|garnish|decorate|finish|top)|for (?:garnish|\w+ing)|q\.b)\b|^(?:(?:the |finely |grated )*(?:juice|zest|rind)(?: and \w+)? (?:of|from)|(?:toppings?|garnish):|salt (?:and|&) )/i
+const QUANTIFIER_PATTERN =
+  /^(?:an?|one|two|three|four|five|six|seven|eight|nine|ten|twelve|half|few|some|several|good|big|small|large|generous|heaped|level)$/
+const PERSONAL_PATTERN = /\b(?:i|me|my|we|us|our|you|your|he|she|her|his|here)\b|\?$/i
+
+function isVerb(word: string): boolean {
+  return COOKING_VERBS.has(word) || GENERAL_VERBS.has(word)
+}
+
+/** True when `text` starts with a number that is not a time, temperature or ordinal. */
+export function startsWithAmount(text: string): boolean {
+  return LEADING_AMOUNT_PATTERN.test(text) && !NON_AMOUNT_PATTERN.test(text)
+}
+
+function hasMeasure(text: string): boolean {
+  return Array.from(text.matchAll(MEASURE_PATTERN)).some(([, word]) => findUnit(word))
+}
+
+/** True for an amount in words: "a good pinch of mace", "two eggs". */
+function startsWithWordedAmount(words: string[]): boolean {
+  const nounIndex = words.findIndex((word) => !QUANTIFIER_PATTERN.test(word))
+  if (nounIndex < 0 || words.length - nounIndex > MAX_PHRASE_WORD_COUNT) return false
+  const unit = findUnit(words[nounIndex])
+  if (unit && words[nounIndex + 1] === "of") return true
+  if (nounIndex === 0) return false
+  if (unit?.kind === "volume" || unit?.kind === "weight") return true
+  return words.length === nounIndex + 1 && countWords(words, FOOD_WORDS) > 0
+}
+
+function startsWithImperative(clause: string): boolean {
+  const words = listWords(clause)
+  const verbIndex = words.findIndex((word) => !ADVERBS.has(word))
+  if (verbIndex < 0) return false
+  const [verb, ...objectWords] = words.slice(verbIndex)
+  if (objectWords[0] === "of") return false
+  if (isVerb(verb)) return true
+  if (CLAUSE_OPENERS.has(verb)) {
+    return objectWords.some(
+      (word, index) => index > 0 && index < objectWords.length - 1 && COOKING_VERBS.has(word),
+    )
+  }
+  if (!AMBIGUOUS_VERBS.has(verb)) return false
+  if (/\d ?(?:min|hour|hr|°)|^cream (?:butter|sugar|shortening|marg|oleo)/i.test(clause))
+    return true
+  if (objectWords[0] === "and") return isVerb(objectWords[1]) || AMBIGUOUS_VERBS.has(objectWords[1])
+  if (/^(?:for|or|to|from)$/.test(objectWords[0])) return false
+  if (countWords(objectWords.slice(0, 2), FUNCTION_WORDS) > 0) return true
+  if (INGREDIENT_CUE_PATTERN.test(clause)) return false
+  return countWords(objectWords, FUNCTION_WORDS) > 0 || endsSentence(clause)
+}
+
+function isInstruction(text: string, words: string[]): boolean {
+  if (startsWithImperative(text)) return true
+  // The imperative may follow an inline heading ("Sauce: melt…") or a clause ("Once cool, add…").
+  const opensWithClause = CLAUSE_OPENERS.has(words[0]) || ADVERBS.has(words[0])
+  const clauses = text.split(opensWithClause ? /[,:] / : /: | [–—-] /).slice(1, 3)
+  return clauses.some(startsWithImperative)
+}
+
+function classifySentence(text: string, words: string[]): LineKind {
+  const cookingWordCount = countWords(words, COOKING_VERBS) + countWords(words, KITCHEN_WORDS)
+  const evidenceCount = cookingWordCount + countWords(words, FOOD_WORDS)
+  if (!PERSONAL_PATTERN.test(text)) return evidenceCount > 0 ? "cookingProse" : "prose"
+  return cookingWordCount > 0 && evidenceCount > 1 ? "cookingProse" : "conversation"
+}
+
+/** Classifies a tidied line that has no list marker. */
+export function classifyLine(line: string): LineKind {
+  const fullText = line.slice(0, MAX_CLASSIFIED_LENGTH)
+  const hasAmount = startsWithAmount(fullText)
+  if (isAside(fullText) && !(hasAmount && hasMeasure(fullText) && !/^\d+:/.test(line)))
+    return "aside"
+
+  const text = fullText.replace(/ ?\([^()]*\)/g, "") || fullText
+  const words = listWords(text)
+  if (hasAmount && words.length > 0) {
+    return hasMeasure(fullText) || countWords(words, FOOD_WORDS) > 0 ? "measured" : "counted"
+  }
+  if (words.length === 0 || isGreeting(text)) return "conversation"
+  const isSentence = endsSentence(text) && words.length > 2
+  if (isHeading(line) || (/^for (?:the )?[^:,]+$/i.test(text) && !isSentence && words.length < 7)) {
+    return PERSONAL_PATTERN.test(text) ? "conversation" : "heading"
+  }
+  if (isInstruction(text, words)) return "instruction"
+  if (startsWithWordedAmount(words)) return "unmeasured"
+
+  const hasFood = countWords(words, FOOD_WORDS) > 0
+  const maxWordCount = hasFood ? MAX_FOOD_WORD_COUNT : MAX_PHRASE_WORD_COUNT
+  if (INGREDIENT_CUE_PATTERN.test(fullText) && (!isSentence || words.length < 9))
+    return "unmeasured"
+  if (isSentence || words.length > maxWordCount || text.endsWith(":") || text.endsWith("。")) {
+    return classifySentence(text, words)
+  }
+  if (hasMeasure(fullText) || TRAILING_AMOUNT_PATTERN.test(text)) return "unmeasured"
+  if (/^(?:i|we|you|he|she|it|here|this|that)\b/.test(words[0])) return "conversation"
+  return hasFood ? "food" : "phrase"
+}
+
+/** True when `line`, with or without a list marker, reads as an ingredient in any context. */
 export function isIngredientLike(line: string): boolean {
-  const text = stripBullet(tidyLine(line))
-  if (text.length > 200 || stripStepNumber(text) !== text || /^\d+:\d\d|https?:/.test(text))
-    return false
-  return parseLine(text).quantity !== undefined
+  const kind = classifyLine(stripStepNumber(stripBullet(tidyLine(line))))
+  return kind === "measured" || kind === "counted" || kind === "unmeasured"
 }

@@ -1,21 +1,63 @@
 import type { Draft } from "../../recipe/draft"
-import { splitLines, stripBullet, stripStepNumber } from "../cleanLines"
-import { isIngredientLike } from "./classifyLine"
-import { getSectionKind, type SectionKind } from "./sectionLabels"
+import { assignRoles, type AssignedLine } from "./assignRoles"
+import { buildIngredients, buildNotes, buildSteps, splitSingleStep } from "./buildSections"
+import { findSourceLink } from "./findSourceLink"
+import { holdsRecipe } from "./holdsRecipe"
+import { joinWrappedLines } from "./joinWrappedLines"
+import { parseDetails, type Details } from "./parseDetails"
+import type { SectionKind } from "./sectionLabels"
+import { parseTextLines, type TextLine } from "./textLines"
+import { findMentionedTitle, formatTitle, splitTitleDetails } from "./title"
 
-/** Reads a recipe from plain text. Returns undefined when `text` holds none. */
-export function readText(text: string): Draft | undefined {
-  const [title, ...lines] = splitLines(text).filter(Boolean)
-  const sections: Record<SectionKind, string[]> = { ingredients: [], steps: [], notes: [] }
-  let currentKind: SectionKind | undefined
-  for (const line of lines) {
-    const labelKind = getSectionKind(line)
-    if (labelKind) currentKind = labelKind
-    else
-      sections[currentKind ?? (isIngredientLike(line) ? "ingredients" : "steps")].push(
-        stripStepNumber(stripBullet(line)),
-      )
+interface RecipeParts extends Record<SectionKind, TextLine[]> {
+  title?: string
+  details: Details
+}
+
+function addDetailLine(parts: RecipeParts, line: AssignedLine): void {
+  // Among the steps, "Bake 20 minutes" is a step and not the cooking time.
+  if (line.role === "steps" && /^(?:bake|cook|prepare) (?!time)[^:|]*$/i.test(line.text)) {
+    parts.steps.push(line)
+    return
   }
-  if (sections.ingredients.length === 0) return undefined
-  return { title, ...sections, notes: sections.notes.join("\n") }
+  const { details = {}, unparsedParts = [] } = parseDetails(line.text) ?? {}
+  const isRepeated = Object.keys(details).some((field) => field in parts.details)
+  if (!isRepeated) Object.assign(parts.details, details)
+  const unplacedText = isRepeated ? line.text : unparsedParts.join("\n")
+  if (unplacedText) parts.notes.push({ ...line, text: unplacedText })
+}
+
+function groupLines(lines: AssignedLine[]): RecipeParts {
+  const parts: RecipeParts = { ingredients: [], steps: [], notes: [], details: {} }
+  for (const line of lines) {
+    if (line.kind === "detail") addDetailLine(parts, line)
+    else if (line.kind === "aside" && line.marker !== "number") parts.notes.push(line)
+    else if (line.role === "title") parts.title = formatTitle(line.text)
+    else if (line.role === "ingredients" || line.role === "steps") parts[line.role].push(line)
+    else parts.notes.push(line)
+  }
+  return parts
+}
+
+/**
+ * Reads a recipe from plain text or Markdown. Text that belongs to no other field goes to `notes`,
+ * and `title` is empty when the text has none. Returns undefined when `text` holds no recipe.
+ */
+export function readText(text: string): Draft | undefined {
+  const lines = joinWrappedLines(parseTextLines(text)).flatMap(splitTitleDetails)
+  const parts = groupLines(splitSingleStep(assignRoles(lines)))
+  const ingredients = buildIngredients(parts.ingredients)
+  const steps = buildSteps(parts.steps)
+  if (!holdsRecipe({ ingredients, steps }, lines)) return undefined
+
+  const sourceLink = findSourceLink(parts.notes)
+  const notes = buildNotes(parts.notes.filter((line) => line !== sourceLink?.redundantLine))
+  return {
+    title: parts.title ?? findMentionedTitle(parts.notes.map((line) => line.text)),
+    ingredients,
+    steps,
+    ...parts.details,
+    ...(notes && { notes }),
+    ...(sourceLink && { sourceUrl: sourceLink.url }),
+  }
 }

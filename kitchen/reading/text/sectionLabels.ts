@@ -1,28 +1,38 @@
-import { foldText } from "../../text/foldText"
+import { listWords } from "./vocabulary"
 
 export type SectionKind = "ingredients" | "steps" | "notes"
 
+export interface SectionLabel {
+  kind: SectionKind
+  /** The rest of the label: "for the sauce", "serves 4". Empty for a plain label. */
+  qualifier: string
+}
+
 const MAX_LABEL_LENGTH = 70
 
-// Folded (see foldText) regular expression alternatives, English first.
+// Regular expression alternatives, matched against the output of listWords. English comes first.
 const LABELS: Record<SectionKind, string[]> = {
   ingredients: [
-    "ingredients?(?: list| needed| used| required)?|ingr|shopping list",
-    "(?:what |things |all )?you(?:'ll| will)? need",
+    "(?:list of )?ingredients?(?: list| needed| used| required| checklist)?|ingr|shopping list",
+    "(?:here's )?(?:what |things |all )?you(?:'ll| will)? need",
     "zutaten(?:liste)?|ingredientes|ingredienti|ingredienten|ingredienser|ingrediente|ingredience",
-    "benodigdheden|skladniki|ainekset|hozzavalok|suroviny",
+    "benodigdheden|skladniki|ainekset|hozzavalok|suroviny|malzemeler",
   ],
   steps: [
     "(?:cooking |baking |preparation |step[ -]by[ -]step )?(?:directions?|instructions?|method|steps)",
-    "preparation|procedure|process|step[ -]by[ -]step|what (?:to|you) do|(?:how )?to (?:make|prepare|cook)(?: it| them)?",
-    "zubereitung|anleitung|etapes|preparacion|elaboracion|instrucciones|pasos|preparazione|procedimento|istruzioni",
-    "bereiding(?:swijze)?|werkwijze|modo de (?:preparo|preparacao|preparacion|fazer)|preparacao",
-    "fremgangsmade|fremgangsmate|gor sa har|instruktioner|przygotowanie|sposob przygotowania|postup|elkeszites|ohje",
+    "preparation|procedure|step[ -]by[ -]step|(?:here's )?what (?:to|you) do",
+    "how to(?: (?:make|prepare|cook|do)(?: it| them)?)?|to (?:make|prepare)(?: it| them)?",
+    "zubereitung|anleitung|etapes|preparacion|elaboracion|instrucciones|pasos|preparacao",
+    "preparazione|procedimento|istruzioni|modo de (?:preparo|preparacao|preparacion|fazer)",
+    "bereiding(?:swijze)?|werkwijze|fremgangsma[dt]e|gor sa har|instruktioner|ohje",
+    "przygotowanie|sposob przygotowania|postup|elkeszites|yapilisi",
   ],
   notes: [
-    "(?:cook'?s'? |chef'?s'? |baker'?s'? |top |pro )?(?:notes?|tips?|hints?)(?: (?:and|&) (?:notes|tips|tricks|variations))?",
-    "variations?|substitutions?|storage|serving suggestions?|nutrition(?:al)?(?: facts| info| information)?",
-    "tipps?|hinweise?|notizen|anmerkungen|astuces?|conseils?|remarques?|notas?|consejos?|consigli|dicas?|opmerkingen|uwagi",
+    "(?:cook'?s |chef'?s |baker'?s |top |pro |my )?(?:notes?|tips?|hints?)(?: (?:and )?(?:notes|tips|tricks|variations))?",
+    "variations?|substitutions?|storage|serving suggestions?|(?:special )?equipment|nb",
+    "nutrition(?:al)?(?: facts| info| information)?(?: per serving)?",
+    "tipps?|hinweise?|notizen|anmerkungen|astuces?|conseils?|remarques?|notas?|consejos?",
+    "consigli|dicas?|opmerkingen|uwagi",
   ],
 }
 
@@ -30,14 +40,26 @@ const LABEL_PATTERNS = (Object.keys(LABELS) as SectionKind[]).map((kind) => ({
   kind,
   pattern: new RegExp(`^(?:the |recipe )?(?:${LABELS[kind].join("|")})$`),
 }))
+const QUALIFIER_START_PATTERN = / ?\(| [–—-] | (?=(?:for|für|pour|para|per|voor|för|til) )/i
 
-/** Returns the kind of section that `line` labels ("Ingredients:", "METHOD"), if it is a label. */
-export function getSectionKind(line: string): SectionKind | undefined {
-  if (line.length > MAX_LABEL_LENGTH) return undefined
-  const words =
-    foldText(line)
-      .replace(/\(.*\)/, "")
-      .match(/[\p{L}\d][\p{L}\d'-]*|&/gu)
-      ?.join(" ") ?? ""
+function matchLabel(text: string): SectionKind | undefined {
+  if (/\p{N}/u.test(text)) return undefined
+  const words = listWords(text).join(" ")
   return LABEL_PATTERNS.find(({ pattern }) => pattern.test(words))?.kind
+}
+
+/** Parses a line that labels a section: "METHOD", "Notes:", "Ingredients (serves 4)". */
+export function parseSectionLabel(line: string): SectionLabel | undefined {
+  if (line.length > MAX_LABEL_LENGTH) return undefined
+  const qualifierIndex = line.search(QUALIFIER_START_PATTERN)
+  const kind = matchLabel(qualifierIndex < 0 ? line : line.slice(0, qualifierIndex))
+  if (!kind) return undefined
+  if (qualifierIndex < 0) return { kind, qualifier: "" }
+  if (/[.!]$|: ./.test(line)) return undefined
+  return { kind, qualifier: line.slice(qualifierIndex).replace(/^[ –—(-]+|[()]|:$/g, "") }
+}
+
+/** Returns the kind of section that `line` labels, if it is a label. */
+export function getSectionKind(line: string): SectionKind | undefined {
+  return parseSectionLabel(line)?.kind
 }

@@ -1,0 +1,86 @@
+import { findUnit } from "../../amounts/units"
+import { splitSentences } from "../cleanLines"
+import { startsWithAmount } from "./classifyLine"
+import { parseDetails } from "./parseDetails"
+import { getSectionKind } from "./sectionLabels"
+import { FOOD_WORDS, countWords, listWords } from "./vocabulary"
+
+const INLINE_LABEL_PATTERN =
+  /(?:^| )((?:ingredients|(?:what )?you(?:['’]ll| will)? need|instructions|directions|method|steps|notes) ?:)/i
+const INLINE_BULLET_PATTERN = / ?[•▢☐▪●✅] ?/
+const PREPARATION_PATTERN = /^(?:\w+(?:ed|ly)|beaten|cut|to|for|at|plus|about|or|such|like|if)\b/i
+
+/** True for an amount that names what it measures: "2 eggs", but not "14 oz". */
+export function isCompleteIngredient(text: string): boolean {
+  return startsWithAmount(text) && listWords(text).some((word) => !findUnit(word))
+}
+
+function startsIngredient(part: string): boolean {
+  if (startsWithAmount(part)) return isCompleteIngredient(part)
+  return !PREPARATION_PATTERN.test(part) || countWords(listWords(part), FOOD_WORDS) > 0
+}
+
+/** Splits "2 eggs, beaten, 1 cup milk and 1 tsp salt" into its three ingredients. */
+export function splitIngredientList(text: string): string[] {
+  const parts = text.replace(/\.$/, "").split(/([,;] (?:and )?| and (?=\d+ ?\p{L}|an? ))/iu)
+  const ingredients = [parts[0]]
+  let isInParentheses = false
+  for (let index = 2; index < parts.length; index += 2) {
+    const previousPart = parts[index - 2]
+    const balance = previousPart.lastIndexOf("(") - previousPart.lastIndexOf(")")
+    if (balance !== 0) isInParentheses = balance > 0
+    if (!isInParentheses && startsIngredient(parts[index])) ingredients.push(parts[index])
+    else ingredients[ingredients.length - 1] += parts[index - 1] + parts[index]
+  }
+  return ingredients
+}
+
+/** Splits "1. Mix. 2. Bake." before each number that continues the count from 1. */
+function splitNumberedList(text: string): string[] {
+  if (!/^(?:step )?1[.):]/i.test(text)) return [text]
+  const startIndexes = [0]
+  for (const match of text.matchAll(/ (?:step (\d{1,2})[.:]|(\d{1,2})[.)]) (?!\d{1,2}[.)] )/gi)) {
+    const context = text.slice(Math.max(0, match.index - 6), match.index)
+    const isReference = /\b(?:mark|gas|note|step|in|into|or|to|of|speed|photo)$/i.test(context)
+    if (!isReference && Number(match[1] ?? match[2]) === startIndexes.length + 1) {
+      startIndexes.push(match.index)
+    }
+  }
+  return startIndexes.map((start, index) => text.slice(start, startIndexes[index + 1]).trim())
+}
+
+function splitMarkedList(text: string): string[] {
+  const items = text.split(INLINE_BULLET_PATTERN).filter(Boolean)
+  return items.length > 2 ? items.map((item) => `• ${item}`) : splitNumberedList(text)
+}
+
+/** Splits the text that follows a section label on the same line. */
+function splitSectionText(label: string, text: string): string[] {
+  if (/^[*-]/.test(text)) return text.split(/ (?=[*-])/)
+  const items = splitMarkedList(text)
+  if (items.length > 1 || getSectionKind(label) !== "ingredients") return items
+  const [list = "", ...sentences] = splitSentences(text)
+  const ingredients = splitIngredientList(list)
+  const unseparated = list.replace(/(\p{L}{3}) (?=[\d¼-¾⅐-⅞])/gu, "$1\n").split("\n")
+  return [...(ingredients.length > 1 ? ingredients : unseparated), sentences.join(" ")]
+}
+
+/** Splits a line that holds several labels or list items, as in a caption without line breaks. */
+export function splitInlineLists(line: string): string[] {
+  if (parseDetails(line)) return [line]
+  const hashtagIndex = line.search(/ #\p{L}[^\s#]*(?: ?#|$)/u)
+  const textEndIndex = hashtagIndex < 0 || line.startsWith("#") ? line.length : hashtagIndex
+  const text = line.slice(0, textEndIndex)
+  const [leadingText, ...parts] = text.split(INLINE_LABEL_PATTERN).map((part) => part.trim())
+  // "Mix the dry ingredients: …" holds no label, unless another label follows.
+  const hasLabels = parts.length > 2 || (parts[1] && !/[\p{L}\d)]$/u.test(leadingText))
+  const lines = hasLabels
+    ? [
+        leadingText,
+        ...parts.flatMap((part, index) =>
+          index % 2 === 0 ? part : splitSectionText(parts[index - 1], part),
+        ),
+      ]
+    : splitMarkedList(text)
+  return [...lines, line.slice(textEndIndex + 1)].filter(Boolean)
+}

@@ -1,0 +1,47 @@
+import { roundQuantity } from "./formatQuantity"
+import { convertQuantity, findUnit, type Unit } from "./units"
+
+/** A measurable number of one unit. A count has no unit. */
+export interface UnitQuantity {
+  value: number
+  unit: Unit | undefined
+}
+
+/** An amount that may need a second, smaller unit: "1 cup plus 2 tbsp". */
+export interface FittedQuantity extends UnitQuantity {
+  remainder?: UnitQuantity
+}
+
+/** A rounded amount within this share of the true one keeps its unit. */
+const ROUNDING_TOLERANCE = 0.04
+// Halfway between a sixteenth of a teaspoon, which is a pinch, and an eighth.
+const MAX_PINCH_TEASPOONS = 3 / 32
+
+function splitRemainder(value: number, unit: Unit, smallerUnit: Unit): FittedQuantity {
+  const whole = Math.floor(value)
+  const fractions = unit.id === "cup" ? [1 / 4, 1 / 2, 3 / 4] : []
+  const mainValue = whole + Math.max(0, ...fractions.filter((fraction) => whole + fraction < value))
+  const remainder = convertQuantity(value - mainValue, unit, smallerUnit) ?? 0
+  const roundedRemainder =
+    smallerUnit.id === "cup"
+      ? roundQuantity(remainder, smallerUnit)
+      : Math.max(1, Math.round(remainder * 2)) / 2
+  return { value: mainValue, unit, remainder: { value: roundedRemainder, unit: smallerUnit } }
+}
+
+/** Rounds `value` to what a cook can measure, in a smaller unit where that is closer. */
+export function fitToUnits(value: number, unit: Unit | undefined): FittedQuantity {
+  if (unit?.id === "tsp" && value < MAX_PINCH_TEASPOONS)
+    return { value: 1, unit: findUnit("pinch") }
+  const rounded = { value: roundQuantity(value, unit), unit }
+  const smallerUnit = findUnit(unit?.smallerUnitId)
+  const smallerValue = convertQuantity(value, unit, smallerUnit)
+  if (!unit || !smallerUnit || !smallerValue) return rounded
+  const keepsUnit = unit.isMetric
+    ? value >= 1
+    : Math.abs(rounded.value / value - 1) <= ROUNDING_TOLERANCE
+  if (keepsUnit) return rounded
+  return value < 1
+    ? fitToUnits(smallerValue, smallerUnit)
+    : splitRemainder(value, unit, smallerUnit)
+}

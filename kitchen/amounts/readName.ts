@@ -1,0 +1,130 @@
+import { readAmount } from "./readAmount"
+import { getToken, isAttached, skipBrackets, skipWords, type Token } from "./tokenize"
+import {
+  ADJECTIVES,
+  APPROXIMATION_WORDS,
+  ARTICLES,
+  createWordSet,
+  DASHES,
+  PREPARATION_ADVERBS,
+  PREPARATION_WORDS,
+  SIZE_WORDS,
+} from "./vocabulary"
+
+const CONJUNCTIONS = createWordSet("and or & / ,")
+const MODIFIERS: ReadonlySet<string> = new Set([
+  ...SIZE_WORDS,
+  ...PREPARATION_WORDS,
+  ...PREPARATION_ADVERBS,
+])
+const LEADING_FILLERS: ReadonlySet<string> = new Set([
+  ...MODIFIERS,
+  ...ARTICLES,
+  ...createWordSet("and or of each plus the few some little about optional additional more your"),
+])
+/** Each of these starts a comment on the food: "oil for frying", "butter at room temperature". */
+const COMMENT_OPENERS =
+  createWordSet(`for to plus such at about approx approximately as if from into
+  like optional preferably ideally divided cut separated removed broken dissolved mixed toasted split
+  scraped reserved room weighing per each that which depending see eg including without you i but
+  cracked pitted skinned pounded pressed flaked roasted ripped tied stirred blended combined`)
+const COMMENT_ALTERNATIVES = createWordSet("more less to as so use substitute enough just")
+const NAME_SYMBOLS = "&/%'’\"“”‘®™.#"
+const MAX_NAME_TOKEN_COUNT = 40
+
+/** True where the comma at `index` separates foods, as in "cod, pollock or haddock". */
+function isListComma(tokens: readonly Token[], index: number): boolean {
+  for (let offset = 1; offset <= 5; offset++) {
+    const { kind, key } = getToken(tokens, index + offset)
+    if (key === "or") return true
+    const isComment =
+      MODIFIERS.has(key) || COMMENT_OPENERS.has(key) || ADJECTIVES.has(key) || key.endsWith("ed")
+    if (isComment || (kind !== "word" && key !== ",")) break
+  }
+  return false
+}
+
+function skipToName(tokens: readonly Token[], startIndex: number): number {
+  let index = startIndex
+  while (index < Math.min(tokens.length, startIndex + MAX_NAME_TOKEN_COUNT)) {
+    const { kind, key } = tokens[index]
+    if (kind === "number") {
+      const amount = readAmount(tokens, index)
+      if (!amount || getToken(tokens, amount.endIndex - 1).key === "%") break
+      index = amount.endIndex
+    } else if (kind === "symbol") index = Math.max(index + 1, skipBrackets(tokens, index))
+    else if (LEADING_FILLERS.has(key)) index++
+    else break
+  }
+  return index
+}
+
+/** True where the token at `index` ends a name that has a noun already. */
+function endsName(tokens: readonly Token[], index: number): boolean {
+  const { kind, key } = tokens[index]
+  if (kind === "number")
+    return getToken(tokens, index + 1).key !== "%" && readAmount(tokens, index) !== undefined
+  if (kind === "symbol") {
+    if (key === ",") return !isListComma(tokens, index)
+    return DASHES.has(key)
+      ? !(isAttached(tokens, index) && isAttached(tokens, index + 1))
+      : !NAME_SYMBOLS.includes(key)
+  }
+  if (key === "or") return COMMENT_ALTERNATIVES.has(getToken(tokens, index + 1).key)
+  if (key === "in" || key === "with")
+    return getToken(tokens, skipWords(tokens, index + 1, APPROXIMATION_WORDS)).kind === "number"
+  if (CONJUNCTIONS.has(tokens[index - 1].key) && key.endsWith("ed")) return false
+  if (COMMENT_OPENERS.has(key)) return true
+  if (!MODIFIERS.has(key)) return false
+  // A participle inside a name comes before a noun: "Italian peeled tomatoes".
+  const next = getToken(tokens, skipWords(tokens, index, MODIFIERS))
+  return (
+    next.kind !== "word" ||
+    COMMENT_OPENERS.has(next.key) ||
+    /^(?:and|or|in|on|with|then|until|fine|overnight|.*wise|.*ways|.*ly)$/.test(next.key)
+  )
+}
+
+/** The tokens of the food's name, from `startIndex`, without sizes, preparation and comments. */
+export function readName(tokens: readonly Token[], startIndex: number): Token[] {
+  const nameTokens: Token[] = []
+  let hasNoun = false
+  let index = skipToName(tokens, startIndex)
+  const endIndex = Math.min(tokens.length, index + MAX_NAME_TOKEN_COUNT)
+  while (index < endIndex) {
+    const token = tokens[index]
+    const bracketsEndIndex = skipBrackets(tokens, index)
+    if (bracketsEndIndex > index) {
+      index = bracketsEndIndex
+      continue
+    }
+    if (hasNoun && endsName(tokens, index)) break
+    if (!MODIFIERS.has(token.key)) {
+      nameTokens.push(token)
+      hasNoun ||=
+        token.kind === "word" &&
+        !ADJECTIVES.has(token.key) &&
+        !CONJUNCTIONS.has(token.key) &&
+        token.key !== "but"
+    }
+    index++
+  }
+  while (
+    nameTokens.length > 0 &&
+    /^(?:and|or|an?|[&/,.])$/.test(nameTokens[nameTokens.length - 1].key)
+  )
+    nameTokens.pop()
+  return nameTokens
+}
+
+/** The text of `nameTokens`, with one space wherever the line has a gap between two of them. */
+export function joinName(nameTokens: readonly Token[]): string {
+  let name = ""
+  nameTokens.forEach((token, index) => {
+    name +=
+      index === 0 || token.key === "," || isAttached(nameTokens, index)
+        ? token.text
+        : ` ${token.text}`
+  })
+  return name
+}

@@ -14,12 +14,13 @@ import {
   WHITE,
   YELLOW,
 } from "./palette"
-import { drawHeart, drawLeaf, drawSpoon, drawSteam } from "./parts"
+import { drawHeart, drawSteam } from "./parts"
 import {
   type Shape,
   drawDots,
   drawFill,
   drawLine,
+  drawOutlinedLine,
   drawPatternedShape,
   drawShape,
   placeShapes,
@@ -81,7 +82,7 @@ const pie = [
     [
       "M22 98L92 144M52 76L146 138M102 70L178 120",
       "M178 98L108 144M148 76L54 138M98 70L22 120",
-    ].flatMap((strips) => [drawLine(strips, INK, 13), drawLine(strips, YELLOW, 8.4)]),
+    ].flatMap((strips) => drawOutlinedLine(strips, YELLOW, 8.4)),
   ),
 ]
 
@@ -148,14 +149,16 @@ const preserves = [
   ...placeShapes(strawberry, { x: 156, y: 164, degrees: 22, scale: 1.05 }),
 ]
 
+const spoon = [drawShape("M-5 20C-22 10 -18 -24 0 -24C18 -24 22 10 5 20L5 84Q0 90 -5 84Z", TAN)]
+
 const bowl = [
   drawShape("M70 158L66 176Q100 185 134 176L130 158Z", RED),
   ...drawPatternedShape(traceEllipse(100, 88, 78, 20), WHITE, [
     drawFill(traceEllipse(100, 98, 68, 18), CREAM),
   ]),
-  ...drawSpoon({ x: 148, y: 42, degrees: 32 }),
-  ...drawLeaf({ x: 66, y: 104, degrees: -24, scale: 1.45 }),
-  ...drawLeaf({ x: 70, y: 106, degrees: 20, scale: 1.2 }, LIGHT_GREEN),
+  ...placeShapes(spoon, { x: 146, y: 48, degrees: 34 }),
+  ...drawHeart({ x: 76, y: 44, degrees: -8, scale: 1.2 }),
+  ...drawHeart({ x: 102, y: 30, degrees: 18, scale: 0.8 }, GREEN),
   ...drawPatternedShape(
     "M22 88C34 114 166 114 178 88C180 140 148 169 100 169S20 140 22 88Z",
     YELLOW,

@@ -61,22 +61,46 @@ const search = [
 ]
 
 /** The origin is the center of the jar's base. */
-function drawJar(height: number, contentColor: string, lidColor: string): Shape[] {
+function drawJar(height: number, lidColor: string, contents: Shape[]): Shape[] {
   return [
-    ...drawPatternedShape(traceRectangle(-23, -height, 46, height, 11), BLUE, [
-      drawFill(traceRectangle(-25, 16 - height, 50, height), contentColor),
-    ]),
-    drawShape(traceRectangle(-19, -height - 13, 38, 13, 4), lidColor, 4),
-    drawShape(traceRectangle(-13, -height / 2 - 4, 26, 20, 4), WHITE, 2.6),
-    drawLine(`M-6 ${6 - height / 2}H6`, DARK_GRAY, 2.6),
+    ...drawPatternedShape(traceRectangle(-25, -height, 50, height, 13), BLUE, contents),
+    drawShape(traceRectangle(-20, -height - 13, 40, 13, 4), lidColor, 4),
   ]
 }
 
+const jamJar = drawJar(58, YELLOW, [
+  drawFill("M-26 -46H26V0H-26Z", RED),
+  drawShape(traceRectangle(-14, -35, 28, 21, 4), WHITE, 2.6),
+  drawLine("M-7 -24q3 -6 5 -1t5 0t4 0", DARK_GRAY, 2.2),
+])
+
+const pastaJar = drawJar(96, GREEN, [
+  drawFill("M-26 -78H26V0H-26Z", YELLOW),
+  drawLine(
+    "M-15 -66q10 -4 9 7M6 -68q11 0 8 10M-14 -46q0 11 10 8M6 -40q2 -10 11 -6M-15 -16q0 -10 10 -8M5 -22q2 11 11 6",
+    BROWN,
+    3.4,
+  ),
+])
+
+const oliveJar = drawJar(
+  72,
+  RED,
+  [
+    [-9, -53],
+    [10, -46],
+    [-10, -34],
+    [10, -28],
+    [-10, -14],
+    [9, -11],
+  ].map(([x, y]) => drawShape(traceEllipse(x, y, 11, 9), GREEN, 2.6)),
+)
+
 const pantry = [
   drawShape("M38 150V178Q56 172 60 150ZM162 150V178Q144 172 140 150Z", BROWN),
-  ...placeShapes(drawJar(68, RED, YELLOW), { x: 46, y: 138 }),
-  ...placeShapes(drawJar(98, YELLOW, GREEN), { x: 100, y: 138 }),
-  ...placeShapes(drawJar(78, GREEN, RED), { x: 154, y: 138 }),
+  ...placeShapes(jamJar, { x: 44, y: 138 }),
+  ...placeShapes(pastaJar, { x: 100, y: 138 }),
+  ...placeShapes(oliveJar, { x: 156, y: 138 }),
   drawShape(traceRectangle(12, 138, 176, 15), TAN),
 ]
 
@@ -152,7 +176,6 @@ function drawTag(color: string): Shape[] {
     drawShape("M-12 -14H12L28 10V98Q28 104 22 104H-22Q-28 104 -28 98V10Z", color),
     drawShape(traceEllipse(0, 2, 5.5), WHITE, 3),
     drawLine("M-14 74H14M-14 87H6", INK, 3),
-    ...drawHeart({ x: 0, y: 48, scale: 1.15 }, WHITE),
   ]
 }
 
@@ -160,6 +183,7 @@ const tags = [
   ...placeShapes(drawTag(GREEN), { x: 80, y: 62, degrees: 30, scale: 0.95 }),
   ...placeShapes(drawTag(YELLOW), { x: 122, y: 66, degrees: -24, scale: 0.95 }),
   ...placeShapes(drawTag(RED), { x: 100, y: 76, degrees: 4 }),
+  ...drawHeart({ x: 97, y: 118, degrees: 4, scale: 1.4 }, WHITE, 2.6),
   drawLine("M79 63L102 36L123 67M100 77L102 36C66 34 80 4 102 36C126 6 138 38 102 36", BROWN, 3.8),
 ]
 

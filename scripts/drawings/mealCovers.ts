@@ -1,6 +1,7 @@
 import {
   BROWN,
   CREAM,
+  DARK_BROWN,
   DARK_GRAY,
   DARK_GREEN,
   DARK_RED,
@@ -22,6 +23,7 @@ import {
   drawDots,
   drawFill,
   drawLine,
+  drawOutlinedLine,
   drawPatternedShape,
   drawShape,
   placeShapes,
@@ -110,34 +112,39 @@ const fish = [
   ...placeShapes(lemonSlice, { x: 54, y: 148, degrees: 16 }),
 ]
 
+const NOODLE_PATHS = [
+  "M44 132C28 112 52 92 70 98",
+  "M156 134C174 114 148 90 128 98",
+  "M66 100C42 112 44 146 72 148",
+  "M134 100C158 112 156 146 128 148",
+  "M62 146C80 160 120 160 138 146",
+  "M76 102C52 122 66 144 88 140S98 112 84 116",
+  "M124 102C148 120 136 144 114 144S92 118 108 114",
+  "M112 112C130 118 124 136 112 132",
+  "M88 118C70 132 98 150 82 160S52 152 44 164",
+]
+
+const meatball = [
+  drawShape(traceEllipse(0, 0, 14), BROWN, 3.6),
+  drawDots("-5,-4 5,-1 -1,6", DARK_BROWN, 3),
+]
+
+const fork = [
+  drawShape("M-13 20Q-13 4 -4 2L-6 -40Q0 -50 6 -40L4 2Q13 4 13 20Z", GRAY, 3.8),
+  drawLine("M-13 20V56M-4.5 20V56M4.5 20V56M13 20V56", INK, 3.6),
+]
+
 const pasta = [
-  ...drawPlate(140, 36, GREEN),
-  ...placeShapes(
-    [
-      drawShape("M-12 40V14Q-12 4 -4 2L-6 -44Q0 -54 6 -44L4 2Q12 4 12 14V40Z", GRAY, 3.8),
-      drawLine("M-4 16V40M4 16V40", INK, 2.8),
-    ],
-    { x: 152, y: 72, degrees: 28 },
-  ),
-  ...drawPatternedShape(
-    "M36 136C32 100 62 70 98 70S166 102 162 136C156 164 42 164 36 136Z",
-    YELLOW,
-    [
-      drawLine(
-        "M46 142C38 112 58 88 80 82M57 148C46 122 62 100 78 94M152 142C160 114 138 88 118 82M141 148C152 122 136 102 120 96M68 152C56 112 138 108 130 152M80 154C72 124 124 122 118 154M92 156C86 136 110 136 106 156",
-        BROWN,
-        2.8,
-      ),
-    ],
-  ),
-  drawShape(
-    "M62 88C60 56 134 54 136 88C138 102 124 102 120 98C118 116 100 114 98 103C92 112 78 110 78 98C70 104 62 98 62 88Z",
-    RED,
-    4,
-  ),
-  drawDots("80,82 94,90 108,84 120,82 106,96", CREAM, 3.4),
-  ...drawLeaf({ x: 97, y: 70, degrees: -50, scale: 0.95 }),
-  ...drawLeaf({ x: 97, y: 70, degrees: 26, scale: 1.05 }),
+  ...drawPlate(136, 42, GREEN),
+  ...placeShapes(fork, { x: 158, y: 64, degrees: 24 }),
+  drawFill(traceEllipse(100, 123, 58, 32), TAN),
+  ...NOODLE_PATHS.flatMap((path) => drawOutlinedLine(path, YELLOW, 6)),
+  drawShape(traceScallopedEllipse([98, 96], [35, 17], 9), RED, 3.8),
+  ...drawLeaf({ x: 96, y: 68, degrees: -44, scale: 0.85 }),
+  ...drawLeaf({ x: 96, y: 68, degrees: 28, scale: 0.95 }),
+  ...placeShapes(meatball, { x: 97, y: 74 }),
+  ...placeShapes(meatball, { x: 72, y: 86, degrees: 50 }),
+  ...placeShapes(meatball, { x: 120, y: 89, degrees: 140 }),
 ]
 
 const breakfast = [

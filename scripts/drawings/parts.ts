@@ -58,14 +58,6 @@ export function drawRecipeCard(placement: Placement, headerColor = RED): Shape[]
   )
 }
 
-/** The origin is the center of the spoon's bowl; the handle points down. */
-export function drawSpoon(placement: Placement): Shape[] {
-  return placeShapes(
-    [drawShape("M-5 20C-22 10 -18 -24 0 -24C18 -24 22 10 5 20L5 84Q0 90 -5 84Z", TAN)],
-    placement,
-  )
-}
-
 export function drawPlate(y: number, radiusY: number, rimColor = BLUE): Shape[] {
   return [
     drawShape(traceEllipse(100, y, 88, radiusY), rimColor),

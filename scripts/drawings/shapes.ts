@@ -32,6 +32,10 @@ export function drawLine(path: string, stroke = INK, strokeWidth = 3.2): Shape {
   return { path, stroke, strokeWidth }
 }
 
+export function drawOutlinedLine(path: string, color: string, width: number): Shape[] {
+  return [drawLine(path, INK, width + 4.6), drawLine(path, color, width)]
+}
+
 /** `points` has the syntax of the SVG attribute: "10,20 30,40". */
 export function drawDots(points: string, color: string, diameter: number): Shape {
   const segments = points.split(" ").map((point) => `M${point}l0.6 0.4`)

@@ -3,7 +3,7 @@ import { writeFile } from "node:fs/promises"
 import path from "node:path"
 
 const ASSETS_DIRECTORY = path.join(__dirname, "../../assets")
-const WEBP_QUALITY = 0.6
+const WEBP_QUALITY = 0.55
 
 export interface ImageDefinition {
   /** Relative to assets/. The extension selects the format. */
@@ -26,21 +26,20 @@ function buildSvgDocument({ markup, size, scale, background = "none" }: ImageDef
 
 export async function writeImage(page: Page, definition: ImageDefinition): Promise<void> {
   const dataUrl = await page.evaluate(
-    async ({ svg, mimeType, quality, hasAlpha }) => {
+    async ({ svg, mimeType, quality }) => {
       const image = new Image()
       image.src = `data:image/svg+xml,${encodeURIComponent(svg)}`
       await image.decode()
       const canvas = document.createElement("canvas")
       canvas.width = image.width
       canvas.height = image.height
-      canvas.getContext("2d", { alpha: hasAlpha })?.drawImage(image, 0, 0)
+      canvas.getContext("2d")?.drawImage(image, 0, 0)
       return canvas.toDataURL(mimeType, quality)
     },
     {
       svg: buildSvgDocument(definition),
       mimeType: `image/${path.extname(definition.filePath).slice(1)}`,
       quality: WEBP_QUALITY,
-      hasAlpha: !definition.background,
     },
   )
   await writeFile(path.join(ASSETS_DIRECTORY, definition.filePath), dataUrl.split(",")[1], "base64")

@@ -85,7 +85,7 @@ def draw_composed_fraction(draw: ImageDraw.ImageDraw, rng: random.Random, face: 
         draw.line((x + 1, bar_y, x + digit_width + 3, bar_y), 255, min(stroke_width, 2))
         return digit_width + 4
     top = BASELINE - rng.uniform(26, 32)
-    bottom = BASELINE + rng.uniform(0, 5)
+    bottom = BASELINE + rng.uniform(0, 7)
     width = 2 * digit_width + rng.uniform(0, 10)
     slant = rng.uniform(5, 13)
     draw.text((x, top + digit_height), numerator, 255, font, "ls")
@@ -102,7 +102,7 @@ def draw_text(draw: ImageDraw.ImageDraw, rng: random.Random, face: Face, text: s
     x = 90.0
     for character in text:
         if x > CANVAS_SIZE[0] or character == " ":
-            width = rng.uniform(5, 26)
+            width = rng.uniform(5, 26) if rng.random() < 0.9 else rng.uniform(26, 70)
         elif character in FRACTION_DIGITS and (character not in face.characters or rng.random() < 0.4):
             width = draw_composed_fraction(draw, rng, face, character, x)
         else:
@@ -122,6 +122,18 @@ def draw_neighbors(draw: ImageDraw.ImageDraw, rng: random.Random, face: Face) ->
     if rng.random() < 0.12:
         y = BASELINE + rng.uniform(0, 10)
         draw.line((0, y, CANVAS_SIZE[0], y), rng.randint(60, 255), rng.randint(1, 2))
+
+
+def draw_margin_mark(draw: ImageDraw.ImageDraw, rng: random.Random) -> None:
+    """Sometimes draws a column rule, the paper's edge or a bullet, none of which is a digit."""
+    right = rng.uniform(45, 82)
+    kind = rng.random()
+    if kind < 0.2:
+        draw.rectangle((right - rng.choice([1, 2, 3, 5, 8, 80]), 0, right, CANVAS_SIZE[1]), rng.randint(100, 255))
+    elif kind < 0.32:
+        size = rng.uniform(8, 28)
+        bounds = (right - size, BASELINE - 13 - size / 2, right, BASELINE - 13 + size / 2)
+        rng.choice([draw.rectangle, draw.ellipse])(bounds, rng.choice([0, 255]), 255, 2)
 
 
 def degrade_image(image: Image.Image, rng: random.Random) -> np.ndarray:
@@ -164,6 +176,7 @@ def render_strip(families: list[list[Face]], seed: int) -> tuple[np.ndarray, np.
     draw = ImageDraw.Draw(canvas)
     spans = draw_text(draw, rng, face, text)
     draw_neighbors(draw, rng, face)
+    draw_margin_mark(draw, rng)
 
     top, bottom = BASELINE - rng.uniform(29, 46), BASELINE + rng.uniform(4, 20)
     width = (bottom - top) * STRIP_WIDTH / STRIP_HEIGHT * rng.uniform(0.8, 1.3)

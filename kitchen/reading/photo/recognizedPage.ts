@@ -1,3 +1,5 @@
+import { sumBy } from "./statistics"
+
 export interface Point {
   x: number
   y: number
@@ -50,4 +52,12 @@ export function getBlockText(block: RecognizedBlock): string {
 
 export function getPageText(page: RecognizedPage): string {
   return page.blocks.map(getBlockText).join("\n\n")
+}
+
+/** The mean over characters, or 0 for a page with no text. A line with no confidence counts as 1. */
+export function getMeanConfidence(page: RecognizedPage): number {
+  const lines = listPageLines(page)
+  const characterCount = sumBy(lines, ({ text }) => text.length)
+  const confidenceSum = sumBy(lines, ({ text, confidence = 1 }) => text.length * confidence)
+  return confidenceSum / Math.max(1, characterCount)
 }

@@ -1,23 +1,12 @@
 import pLimit from "p-limit"
 import type { RecognitionResult, TextRecognizer } from "@/services/contracts/recognizer"
 import { ASSET_NAMES } from "./assetNames"
+import type { PageRequest } from "./messages"
+import { requestFromWorker } from "./requestFromWorker"
 
 const IDLE_TIMEOUT_MS = 45_000
 // Each inference worker holds its own copy of the runtime and the models.
 const MAX_WORKER_COUNT = 4
-
-export interface PageRequest {
-  uri: string
-  workerCount: number
-}
-
-function requestPage(worker: Worker, request: PageRequest): Promise<RecognitionResult> {
-  return new Promise((resolve) => {
-    worker.onmessage = (event: MessageEvent<RecognitionResult>) => resolve(event.data)
-    worker.onerror = () => resolve({ kind: "unavailable" })
-    worker.postMessage(request)
-  })
-}
 
 /**
  * Recognises text in a page worker, which shares the work among `workerCount` inference workers of
@@ -39,7 +28,10 @@ export function createBrowserRecognizer(
     clearTimeout(idleTimer)
     const workerUrl = new URL(`vendor/recognizer/${ASSET_NAMES.pageWorker}`, document.baseURI)
     worker ??= new Worker(workerUrl, { type: "module" })
-    const result = await requestPage(worker, { uri, workerCount })
+    const request: PageRequest = { uri, workerCount }
+    const result = await requestFromWorker<RecognitionResult>(worker, request).catch(
+      (): RecognitionResult => ({ kind: "unavailable" }),
+    )
     if (result.kind === "ok") idleTimer = setTimeout(terminateWorker, IDLE_TIMEOUT_MS)
     else terminateWorker()
     return result

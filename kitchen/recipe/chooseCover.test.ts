@@ -66,6 +66,8 @@ describe("chooseCover", () => {
     "Coffee Whip",
     "Pears in Red Wine",
     "Pierogi",
+    "Chicken Pizza",
+    "Oat Bites (No Eggs)",
     "constructor",
     "饺子",
   ])("returns a neutral cover for %j", (title) => {

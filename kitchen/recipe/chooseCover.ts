@@ -37,12 +37,14 @@ const TERMS_BY_COVER = {
     dumpling con_carne cabbage_roll`,
   bowl: `pudding custard mousse trifle fudge sorbet ice_cream icing frosting dressing dip salsa
     hummus porridge granola stuffing marinade rice bowl taco fajita enchilada burger stir_fry
+    oatmeal pizza burrito quesadilla wrap fritter
     spring_roll egg_roll rice_cake fruit_cocktail spaghetti_squash`,
 }
 
 export type CoverName = keyof typeof TERMS_BY_COVER
 
 const NEUTRAL_COVERS: CoverName[] = ["pot", "bowl"]
+const NEGATION_PATTERN = /\b(?:no|without) [a-z]+/g
 const PHRASE_SEPARATOR_PATTERN = /[():|–—]| - | for /
 // Introduces a side or a sauce. "All in One" and "Melt in the Mouth" describe the dish itself.
 const PREPOSITION_PATTERN = / (?:with|w\/|on|over|in(?! (?:one|your|the mouth)\b)) /
@@ -84,7 +86,7 @@ function chooseNeutralCover(foldedTitle: string): CoverName {
 export function chooseCover(title: string): CoverName {
   const foldedTitle = foldText(title).replace(/\s+/g, " ").trim()
   for (const phrase of foldedTitle.split(PHRASE_SEPARATOR_PATTERN)) {
-    const cover = findHeadNounCover(phrase)
+    const cover = findHeadNounCover(phrase.replace(NEGATION_PATTERN, ""))
     if (cover) return cover
   }
   return chooseNeutralCover(foldedTitle)

@@ -13,7 +13,8 @@ export interface FittedQuantity extends UnitQuantity {
 }
 
 /** A rounded amount within this share of the true one keeps its unit. */
-const ROUNDING_TOLERANCE = 0.04
+const VOLUME_TOLERANCE = 0.04
+const WEIGHT_TOLERANCE = 0.01
 // Halfway between a sixteenth of a teaspoon, which is a pinch, and an eighth.
 const MAX_PINCH_TEASPOONS = 3 / 32
 
@@ -37,9 +38,8 @@ export function fitToUnits(value: number, unit: Unit | undefined): FittedQuantit
   const smallerUnit = findUnit(unit?.smallerUnitId)
   const smallerValue = convertQuantity(value, unit, smallerUnit)
   if (!unit || !smallerUnit || !smallerValue) return rounded
-  const keepsUnit = unit.isMetric
-    ? value >= 1
-    : Math.abs(rounded.value / value - 1) <= ROUNDING_TOLERANCE
+  const tolerance = unit.kind === "weight" ? WEIGHT_TOLERANCE : VOLUME_TOLERANCE
+  const keepsUnit = unit.isMetric ? value >= 1 : Math.abs(rounded.value / value - 1) <= tolerance
   if (keepsUnit) return rounded
   return value < 1
     ? fitToUnits(smallerValue, smallerUnit)

@@ -17,7 +17,8 @@ const INVARIANT_NOUNS =
   haddock halibut juice kale lemongrass mackerel meat milk mint molasses mozzarella oil parsley pasta
   peel pork rice rind rosemary salt snapper spinach squash squid sugar thyme total water zest zucchini`)
 /** The noun that agrees with the number comes before these: "2 legs of lamb". */
-const PREPOSITIONS = createWordSet("of with in on")
+const PREPOSITIONS = createWordSet("of with in on from")
+const ALTERNATIVE_SEPARATORS = createWordSet("or / ,")
 /** English plural rules do not apply to a name that has one of these words. */
 const FOREIGN_WORD_PATTERN = /^(?:de|di|du|del|der|van|mit|med|met|con|[dl]['’].+)$/
 
@@ -33,6 +34,7 @@ export function inflectWord(word: string, isPlural: boolean): string {
 }
 
 function findHeadNoun(words: readonly Token[]): Token | undefined {
+  if (words.at(-2)?.key === "egg" && words.at(-1)?.key === "white") return words.at(-1)
   return words
     .filter(({ key }) => key.length > 2 && !ADJECTIVES.has(key) && !/[^e]ed$/.test(key))
     .pop()
@@ -44,7 +46,7 @@ export function findCountedNouns(nameTokens: readonly Token[]): Token[] {
   for (const token of nameTokens) {
     if (FOREIGN_WORD_PATTERN.test(token.key)) return []
     if (PREPOSITIONS.has(token.key)) break
-    if (token.key === "or" || token.key === "/") alternatives.push([])
+    if (ALTERNATIVE_SEPARATORS.has(token.key)) alternatives.push([])
     else if (token.kind === "word") alternatives[alternatives.length - 1].push(token)
   }
   const lastWords = alternatives[alternatives.length - 1]

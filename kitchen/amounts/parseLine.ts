@@ -58,13 +58,15 @@ function parseAmountAndName(tokens: readonly Token[], amount: Amount): ParsedLin
     if (amount.isDimension) return parseUnnumberedLine(tokens)
   }
   // In "6 cloves, crushed" the unit is the food.
-  if (amount.unit?.kind === "portion" && /^,?$/.test(getToken(tokens, amount.endIndex).key)) {
+  const name = joinName(readName(tokens, amount.endIndex))
+  const endsAtUnit = getToken(tokens, amount.endIndex).key === "," && !/^garlic/i.test(name)
+  if (amount.unit?.kind === "portion" && (!name || endsAtUnit)) {
     return buildParsedLine(
       { ...amount, unit: undefined },
       joinName(readName(tokens, amount.numberEndIndex)),
     )
   }
-  return buildParsedLine(amount, joinName(readName(tokens, amount.endIndex)))
+  return buildParsedLine(amount, name)
 }
 
 function parseTokens(tokens: readonly Token[]): ParsedLine {

@@ -119,7 +119,9 @@ function isLabelNumber(tokens: readonly Token[], { startIndex, endIndex, unit }:
   if (unit) return false
   if (isAttached(tokens, startIndex)) {
     if (previous.kind === "word" && previous.key !== "x") return true
-    if (previous.key === "/" && getToken(tokens, startIndex - 2).kind === "number") return true
+    const joinedKind = isAttached(tokens, startIndex - 1) && tokens[startIndex - 2].kind
+    if (joinedKind === "number" && "/:".includes(previous.key)) return true
+    if (joinedKind === "word" && previous.key === "-") return true
   }
   if (!isAttached(tokens, endIndex)) return false
   const { key } = tokens[endIndex]

@@ -29,10 +29,12 @@ const DIMENSION_PATTERN =
   /^(?:(?:inch|inche|cm|mm|centimet(?:er|re)|millimet(?:er|re)|deg|degree|percent|proof|second|sec|minute|min|hour|hr|day|week|month|year)s?(?:-|$)|in-|["”″'’%°º˚℉℃f]$)/
 const UNIT_MODIFIERS: ReadonlySet<string> = new Set([
   ...SIZE_WORDS,
-  ...createWordSet("whole full packed firmly loosely lightly tightly very fresh fat plump us dry"),
+  ...createWordSet(
+    "whole full packed firmly loosely lightly tightly very fresh fat plump giant long short tiny bushy us dry",
+  ),
 ])
-// The first word of each of these foods is also a unit.
-const FOODS_NAMED_WITH_UNITS = new Set([
+// In each of these phrases the first word is not the unit that it spells.
+const NON_UNIT_PHRASES = new Set([
   "pot roast",
   "pot roasts",
   "rib eye",
@@ -47,6 +49,8 @@ const FOODS_NAMED_WITH_UNITS = new Set([
   "bottle gourd",
   "pound cake",
   "leaf lettuce",
+  "thumb size",
+  "thumb sized",
 ])
 const SUM_SIGNS = new Map(Object.entries({ plus: 1, "+": 1, and: 1, "&": 1, minus: -1, less: -1 }))
 const MIN_OVEN_CELSIUS = 30
@@ -64,7 +68,7 @@ export function attachUnit(tokens: readonly Token[], measure: Measure, index: nu
   if (!unit) return
   const nextToken = getToken(tokens, unitIndex + 1)
   if (
-    FOODS_NAMED_WITH_UNITS.has(`${key} ${nextToken.key}`) &&
+    NON_UNIT_PHRASES.has(`${key} ${nextToken.key}`) &&
     getToken(tokens, unitIndex + 2).key !== "flour"
   )
     return

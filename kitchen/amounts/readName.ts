@@ -20,14 +20,22 @@ const MODIFIERS: ReadonlySet<string> = new Set([
 const LEADING_FILLERS: ReadonlySet<string> = new Set([
   ...MODIFIERS,
   ...ARTICLES,
-  ...createWordSet("and or of each plus the few some little about optional additional more your"),
+  ...createWordSet(
+    "and or of each plus the few some little about approx approximately optional additional more your",
+  ),
 ])
 /** Each of these starts a comment on the food: "oil for frying", "butter at room temperature". */
 const COMMENT_OPENERS =
-  createWordSet(`for to plus such at about approx approximately as if from into
-  like optional preferably ideally divided cut separated removed broken dissolved mixed toasted split
-  scraped reserved room weighing per each that which depending see eg including without you i but
-  cracked pitted skinned pounded pressed flaked roasted ripped tied stirred blended combined`)
+  createWordSet(`for to plus such at about approx approximately as if into like
+  optional preferably ideally either perhaps divided separated removed dissolved scraped reserved room
+  weighing per each that which depending see eg including without you i but`)
+/** Participles that are part of a name before its noun, and a comment after it. */
+const NAMING_PARTICIPLES =
+  createWordSet(`blended broken combined cracked cut flaked made mixed pitted
+  pounded pressed ripped roasted seasoned skinned split stirred tied toasted`)
+/** Foods that are sold prepared, so the participle stays in the name. */
+const PREPARED_FOOD_PATTERN =
+  /^(?:minced (?:beef|lamb|pork|turkey|chicken|veal|meat)|crushed (?:red|tomatoes|pineapple|chillies|ice)|shredded (?:coconut|suet|wheat))$/
 const COMMENT_ALTERNATIVES = createWordSet("more less to as so use substitute enough just")
 const NAME_SYMBOLS = "&/%'’\"“”‘®™.#"
 const MAX_NAME_TOKEN_COUNT = 40
@@ -36,12 +44,18 @@ const MAX_NAME_TOKEN_COUNT = 40
 function isListComma(tokens: readonly Token[], index: number): boolean {
   for (let offset = 1; offset <= 5; offset++) {
     const { kind, key } = getToken(tokens, index + offset)
-    if (key === "or") return true
+    if (key === "or" || (key === "and" && offset > 1 && tokens[index + offset - 1].key === ","))
+      return true
+
     const isComment =
       MODIFIERS.has(key) || COMMENT_OPENERS.has(key) || ADJECTIVES.has(key) || key.endsWith("ed")
     if (isComment || (kind !== "word" && key !== ",")) break
   }
   return false
+}
+
+function isPreparedFood(tokens: readonly Token[], index: number): boolean {
+  return PREPARED_FOOD_PATTERN.test(`${tokens[index].key} ${getToken(tokens, index + 1).key}`)
 }
 
 function skipToName(tokens: readonly Token[], startIndex: number): number {
@@ -53,7 +67,7 @@ function skipToName(tokens: readonly Token[], startIndex: number): number {
       if (!amount || getToken(tokens, amount.endIndex - 1).key === "%") break
       index = amount.endIndex
     } else if (kind === "symbol") index = Math.max(index + 1, skipBrackets(tokens, index))
-    else if (LEADING_FILLERS.has(key)) index++
+    else if (LEADING_FILLERS.has(key) && !isPreparedFood(tokens, index)) index++
     else break
   }
   return index
@@ -71,17 +85,17 @@ function endsName(tokens: readonly Token[], index: number): boolean {
       : !NAME_SYMBOLS.includes(key)
   }
   if (key === "or") return COMMENT_ALTERNATIVES.has(getToken(tokens, index + 1).key)
-  if (key === "in" || key === "with")
+  if (key === "in" || key === "with" || key === "from")
     return getToken(tokens, skipWords(tokens, index + 1, APPROXIMATION_WORDS)).kind === "number"
   if (CONJUNCTIONS.has(tokens[index - 1].key) && key.endsWith("ed")) return false
   if (COMMENT_OPENERS.has(key)) return true
-  if (!MODIFIERS.has(key)) return false
+  if (!MODIFIERS.has(key) && !NAMING_PARTICIPLES.has(key)) return false
   // A participle inside a name comes before a noun: "Italian peeled tomatoes".
-  const next = getToken(tokens, skipWords(tokens, index, MODIFIERS))
+  const next = getToken(tokens, skipWords(tokens, index + 1, MODIFIERS))
   return (
     next.kind !== "word" ||
     COMMENT_OPENERS.has(next.key) ||
-    /^(?:and|or|in|on|with|then|until|fine|overnight|.*wise|.*ways|.*ly)$/.test(next.key)
+    /^(?:and|or|in|on|up|from|with|then|until|fine|overnight|.*wise|.*ways|.*ly)$/.test(next.key)
   )
 }
 
@@ -99,7 +113,7 @@ export function readName(tokens: readonly Token[], startIndex: number): Token[] 
       continue
     }
     if (hasNoun && endsName(tokens, index)) break
-    if (!MODIFIERS.has(token.key)) {
+    if (!MODIFIERS.has(token.key) || isPreparedFood(tokens, index)) {
       nameTokens.push(token)
       hasNoun ||=
         token.kind === "word" &&

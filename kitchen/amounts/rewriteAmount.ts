@@ -117,6 +117,9 @@ export function rewriteAmount(source: AmountSource, factor: number): LineEdit[] 
     text: formatRangeStart(source, low, high) + formatNumber(source, high),
     isAmount: true,
   }
+  // Without a sign, "4 ½-lb steaks" would read as four and a half pounds.
+  if (amount.itemSize?.startIndex === amount.numberEndIndex && amount.itemSize.value < 1)
+    numberEdit.text += " x"
   if (!amount.unit) return [numberEdit, ...inflectName(source, high.value > 1)]
 
   const { end } = tokens[amount.endIndex - 1]

@@ -47,8 +47,8 @@ const MEASURES: Record<string, MeasureDefinition> = {
     smallerUnitId: "tbsp",
   },
   "fl oz": { key: "fluid ounce", fractions: FINE_FRACTIONS, smallerUnitId: "tsp" },
-  pint: { key: "pint", fractions: KITCHEN_FRACTIONS, smallerUnitId: "cup" },
-  quart: { key: "quart", fractions: KITCHEN_FRACTIONS, smallerUnitId: "cup" },
+  pint: { key: "pint", fractions: FINE_FRACTIONS, smallerUnitId: "cup" },
+  quart: { key: "quart", fractions: FINE_FRACTIONS, smallerUnitId: "cup" },
   gallon: { key: "gallon", fractions: KITCHEN_FRACTIONS, smallerUnitId: "cup" },
   oz: { key: "ounce", fractions: FINE_FRACTIONS },
   lb: { key: "pound", fractions: KITCHEN_FRACTIONS, smallerUnitId: "oz" },
@@ -61,11 +61,11 @@ const MEASURES: Record<string, MeasureDefinition> = {
 }
 
 // Each entry is a unit's id, then its other spellings after a slash.
-const CONTAINERS = `bag bar block bottle box can carton container envelope jar pack package/pkg
+const CONTAINERS = `bag bar block bottle box brick can carton container envelope jar pack package/pkg
   packet/pkt pot pouch punnet sachet sleeve tin tub tube`
 const PORTIONS = `ball bulb bunch bundle chunk clove cube dash dessertspoon/dsp/dstspn dollop dozen drizzle
   drop ear glass glug handful head knob leaf link loaf piece/pc pinch rack rasher rib scoop sheet
-  shot slab slice splash spoonful sprig sprinkle squeeze stalk stem stick strip wedge`
+  shot slab slice splash spoonful sprig sprinkle squeeze stalk stem stick strip thumb wedge`
 
 const unitsBySpelling = new Map<string, Unit>()
 
@@ -103,7 +103,9 @@ for (const [kind, entries] of [
 ] as const) {
   for (const entry of entries.split(/\s+/)) {
     const [id, ...spellings] = entry.split("/")
-    registerUnit({ id, kind, isMetric: false, fractions: KITCHEN_FRACTIONS }, spellings)
+    // A stick of butter is marked in eighths.
+    const fractions = id === "stick" ? FINE_FRACTIONS : KITCHEN_FRACTIONS
+    registerUnit({ id, kind, isMetric: false, fractions }, spellings)
   }
 }
 

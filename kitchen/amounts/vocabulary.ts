@@ -10,7 +10,7 @@ export const MULTIPLICATION_SIGNS = createWordSet("x × *")
 
 /** Words between a number and its unit or noun: "2 heaped tsp", "1 large onion". */
 export const SIZE_WORDS =
-  createWordSet(`large lg lge medium med md small sm big jumbo extra-large xl
+  createWordSet(`large lg lge medium med md small sm big huge jumbo extra-large xl
   medium-size medium-sized medium-large small-medium large-sized small-sized good-sized size sized
   thumb-size thumb-sized thin thick scant heaped heaping level rounded generous good`)
 
@@ -30,9 +30,9 @@ export const PREPARATION_ADVERBS = createWordSet(`coarsely diagonally finely fir
 
 /** Adjectives that cannot be a food's whole name, so the name continues after them. */
 export const ADJECTIVES = createWordSet(`black blanched bone-in boneless brown canned coarse cold
-  creamy crisp dark dried dry extra fine firm free-range fresh frozen full-fat golden green ground
+  creamy crisp crusty dark dried dry extra fine firm free-range fresh frozen full-fat golden green ground
   homemade hot lean light low-fat low-sodium lukewarm mild natural neutral nonfat organic pink pitted
-  plain purple raw red ripe roasted salted seedless skin-on skinless skinned smoked smooth soft
+  plain purple raw red ripe roasted rustic salted seedless skin-on skinless skinned smoked smooth soft
   sour stale store-bought strong sweet sweetened tart tender toasted unbleached uncooked unpeeled
   unsalted unsweetened warm white whole yellow young`)
 

@@ -29,3 +29,10 @@ export function findElement(root: HtmlElement, isMatch: ElementPredicate): HtmlE
 export function hasClass(element: HtmlElement, className: string): boolean {
   return element.attributes.class?.split(/\s+/).includes(className) ?? false
 }
+
+/** Lists `element` and then the elements around it, from the inside out. */
+export function listAncestors(element: HtmlElement): HtmlElement[] {
+  const ancestors = [element]
+  for (let { parent } = element; parent; parent = parent.parent) ancestors.push(parent)
+  return ancestors
+}

@@ -5,9 +5,19 @@ import type { SectionKind } from "../text/sectionLabels"
 // The classes of these elements describe the whole page: "has-comments", "tag-five-ingredients".
 const PAGE_TAGS = new Set(["html", "body", "main"])
 const BOILERPLATE_TAGS = new Set(["nav", "figcaption", "dialog"])
-const EMPHASIS_TAGS = new Set(["b", "strong", "u", "dt", "th", "legend", "summary", "caption"])
+const EMPHASIS_TAGS = new Set([
+  "b",
+  "strong",
+  "u",
+  "dt",
+  "th",
+  "thead",
+  "legend",
+  "summary",
+  "caption",
+])
 const BOILERPLATE_PATTERN =
-  /(?:^|\s)(?!(?:has|no|with|is|tag|category)[-_])(?:[a-z]+[-_]+){0,3}(?:comments?|commentlist|reviews?|ads?|advert\w*|share|sharing|sharedaddy|social|newsletter|subscribe|related|breadcrumbs?|promo|caption|tooltip|rating)(?![a-z])/
+  /(?:^|\s)(?!(?:has|no|with|is|tag|category)[-_])(?:[a-z]+[-_]+){0,3}(?:comments?|commentlist|reviews?|ads?|advert\w*|share|sharing|sharedaddy|social|newsletter|subscribe|related|breadcrumbs?|promo|caption|tooltip|rating|nutri\w+|equipment)(?![a-z])/
 const SCREEN_READER_PATTERN = /sr-only|screen-reader|visually-?hidden/
 const MAX_NAME_LENGTH = 500
 
@@ -40,14 +50,19 @@ export function isEmphasis(element: HtmlElement): boolean {
   )
 }
 
-/** The recipe section that the element's names mark. Names that mark two sections mark none. */
-export function getMarkedKind(element: HtmlElement): SectionKind | undefined {
+/** The recipe section that the element's names mark, or else `parentKind`. */
+export function getMarkedKind(
+  element: HtmlElement,
+  parentKind?: SectionKind,
+): SectionKind | undefined {
   const names = getNames(element)
   const marksIngredients = /ingredient|zutaten/.test(names)
   const marksSteps =
     /instruction|(?<!flex-)direction(?!-(?:row|col|xs))|method|preparation(?![-_]*time)|zubereitung|steps?(?![a-z])/.test(
       names,
     )
-  if (marksIngredients === marksSteps) return undefined
+  if (!marksIngredients && !marksSteps) return parentKind
+  // Names that mark both are a wrapper of the two sections, or the ingredients of one step.
+  if (marksIngredients && marksSteps) return parentKind && "ingredients"
   return marksIngredients ? "ingredients" : "steps"
 }

@@ -1,5 +1,5 @@
 import { normalizeDecimals } from "../../amounts/normalizeDecimals"
-import { formatHeading, isHeading } from "../../recipe/sections"
+import { formatHeading, isHeading, listContentLines } from "../../recipe/sections"
 import { stripBullet, stripStepNumber } from "../cleanLines"
 import { getSectionKind } from "../text/sectionLabels"
 
@@ -18,18 +18,29 @@ function normalizeHeading(line: string): string {
   return text && isHeading(formatHeading(text)) ? formatHeading(text) : line
 }
 
-/** Splits "1. Mix. 2. Bake." at its numbers, which must count up from 1. */
+/** Splits "1. Mix. 2. Bake." at its numbers, which must count up. */
 function splitAtStepNumbers(text: string): string[] {
-  const startIndexes = [0]
-  for (const match of text.matchAll(INLINE_NUMBER_PATTERN)) {
-    if (Number(match[2]) === startIndexes.length) startIndexes.push(match.index + match[1].length)
+  const matches = [...text.matchAll(INLINE_NUMBER_PATTERN)]
+  const startIndexes: number[] = []
+  for (const { 1: separator, 2: number, index } of matches) {
+    const isNext = Number(number) === Number(matches[0][2]) + startIndexes.length
+    if (isNext) startIndexes.push(index + separator.length)
   }
-  if (startIndexes.length < 3 || startIndexes[1] > 0) return [text]
+  if (startIndexes.length < 2 || startIndexes[0] > 0) return [text]
   return startIndexes.map((start, index) => text.slice(start, startIndexes[index + 1]).trim())
 }
 
 function splitJoinedParagraphs(text: string): string[] {
   return text.replace(JOINED_PARAGRAPH_PATTERN, "$1\n").split("\n")
+}
+
+/** Removes numbers that have no punctuation after them, where every step has its own. */
+function removeBareNumbers(steps: string[]): string[] {
+  const contentLines = listContentLines(steps)
+  const isNumbered = contentLines.every(({ text }, index) => parseInt(text, 10) === index + 1)
+  return isNumbered && contentLines.length > 1
+    ? steps.map((step) => step.replace(/^\d+ ?/, ""))
+    : steps
 }
 
 function removeLeadingLabel(lines: string[]): string[] {
@@ -55,5 +66,5 @@ export function cleanSteps(lines: string[]): string[] {
   )
     .map((line) => stripStepNumber(stripBullet(normalizeHeading(line))))
     .filter(hasLetter)
-  return removeLeadingLabel(steps)
+  return removeBareNumbers(removeLeadingLabel(steps))
 }

@@ -1,27 +1,19 @@
-import { parseLine } from "../../amounts/parseLine"
 import { isHeading } from "../../recipe/sections"
 import { stripBullet } from "../cleanLines"
-import { isIngredientLike } from "../text/classifyLine"
-import { getSectionKind } from "../text/sectionLabels"
-import {
-  EMPHASIS_LEVEL,
-  type PageLine,
-  formatLine,
-  isListItem,
-  isProse,
-  joinIngredientRows,
-} from "./pageLines"
+import { classifyLine, isIngredientLike } from "../text/classifyLine"
+import { isDetailLabel, parseDetails } from "../text/parseDetails"
+import { countItems } from "./countItems"
+import { EMPHASIS_LEVEL, type PageLine, formatLine, isListItem, isProse } from "./pageLines"
 
 const MIN_AMOUNT_SHARE = 0.3
-const MIN_UNLABELED_MEASURE_COUNT = 2
-const MIN_UNLABELED_AMOUNT_COUNT = 3
+const MIN_UNLABELED_MEASURE_COUNT = 3
 const LABEL_WEIGHT = 3
 // A later list replaces an earlier one only when clearly better: pages repeat and vary recipes.
 const REPLACEMENT_RATIO = 1.3
 
 export interface IngredientList {
   ingredients: string[]
-  /** The range of page lines that holds the list and its label. `endIndex` is exclusive. */
+  /** The range of page lines from the first ingredient to the last. `endIndex` is exclusive. */
   startIndex: number
   endIndex: number
 }
@@ -31,115 +23,132 @@ interface Segment {
   startIndex: number
   label?: PageLine
   lines: PageLine[]
-  lastAmountLine?: PageLine
+  amountLines: PageLine[]
+}
+
+function isMarked(line: PageLine): boolean {
+  return line.markedKind === "ingredients"
+}
+
+function isHeadingTag({ headingLevel = EMPHASIS_LEVEL }: PageLine): boolean {
+  return headingLevel < EMPHASIS_LEVEL
+}
+
+function isDetail({ text }: PageLine): boolean {
+  return isDetailLabel(text) || parseDetails(text) !== undefined
 }
 
 function hasAmount(line: PageLine): boolean {
-  const isTitle = line.isControl || (line.headingLevel ?? EMPHASIS_LEVEL) < EMPHASIS_LEVEL
-  return (!isTitle || line.markedKind === "ingredients") && isIngredientLike(line.text)
+  if ((line.isControl || isHeadingTag(line)) && !isMarked(line)) return false
+  return !line.labelKind && isIngredientLike(line.text) && !isDetail(line)
 }
 
-function endsSegment({ label, lastAmountLine }: Segment, line: PageLine): boolean {
-  const isMarked = line.markedKind === "ingredients"
-  const labelKind = getSectionKind(line.text)
-  if (labelKind) return labelKind !== "ingredients" || !label || label.text === line.text
-  if (lastAmountLine && isMarked !== (lastAmountLine.markedKind === "ingredients")) {
-    if (!isHeading(formatLine(line)) && !(isMarked && label)) return true
-  }
-  if (isMarked) return false
-  if (line.headingLevel && line.headingLevel < EMPHASIS_LEVEL) {
-    const isSubsection = isHeading(line.text) || /^for /i.test(line.text)
-    return (
-      !isSubsection &&
-      line.headingLevel <= (label?.headingLevel ?? 3) &&
-      (!label || !!lastAmountLine)
-    )
-  }
-  const continuesList = isListItem(line) && line.block.parent === lastAmountLine?.block.parent
-  return isProse(line) && !continuesList && (!label || !!lastAmountLine) && !hasAmount(line)
+function endsSegment(
+  { label, amountLines }: Segment,
+  line: PageLine,
+  nextLine?: PageLine,
+): boolean {
+  const lastAmountLine = amountLines.at(-1)
+  // A second, different label opens a subsection: "Ingredients for the sauce".
+  if (line.labelKind)
+    return line.labelKind !== "ingredients" || !label || !lastAmountLine || label.text === line.text
+  if (!lastAmountLine) return !label && (isHeadingTag(line) || isProse(line))
+
+  const startsSubsection =
+    isHeading(formatLine(line)) &&
+    nextLine?.block.tagName === lastAmountLine.block.tagName &&
+    isMarked(nextLine) === isMarked(lastAmountLine) &&
+    (hasAmount(nextLine) || /^(?:for|to) /i.test(line.text))
+  if (startsSubsection) return false
+  if (isMarked(line) || isMarked(lastAmountLine)) return isMarked(line) !== isMarked(lastAmountLine)
+  if (isHeadingTag(line)) return (line.headingLevel ?? 0) <= (label?.headingLevel ?? EMPHASIS_LEVEL)
+  const continuesList = isListItem(line) && line.block.parent === lastAmountLine.block.parent
+  return isProse(line) && !continuesList && !hasAmount(line)
 }
 
 function splitIntoSegments(lines: PageLine[]): Segment[] {
-  const segments: Segment[] = [{ startIndex: 0, lines: [] }]
+  const segments: Segment[] = []
   lines.forEach((line, index) => {
-    if (endsSegment(segments[segments.length - 1], line)) {
-      const label = getSectionKind(line.text) === "ingredients" ? line : undefined
-      segments.push({ startIndex: index, label, lines: [] })
+    if (index === 0 || endsSegment(segments[segments.length - 1], line, lines[index + 1])) {
+      const label = line.labelKind === "ingredients" ? line : undefined
+      segments.push({ startIndex: index, label, lines: [], amountLines: [] })
     }
     const segment = segments[segments.length - 1]
     segment.lines.push(line)
-    if (hasAmount(line)) segment.lastAmountLine = line
+    if (hasAmount(line)) segment.amountLines.push(line)
   })
   return segments
 }
 
-/** The signatures whose lines mostly have amounts. A lone amount beside a real list is ignored. */
-function findListSignatures(rows: PageLine[], amountRows: Set<PageLine>): Set<string> {
-  const counts = new Map<string, { rowCount: number; amountCount: number }>()
-  for (const row of rows) {
-    const { rowCount, amountCount } = counts.get(row.signature) ?? { rowCount: 0, amountCount: 0 }
-    counts.set(row.signature, {
-      rowCount: rowCount + 1,
-      amountCount: amountCount + Number(amountRows.has(row)),
-    })
-  }
-  const signatures = [...counts]
-    .filter(
-      ([signature, { rowCount, amountCount }]) =>
-        amountCount > amountRows.size / 2 ||
-        (amountCount >= rowCount * MIN_AMOUNT_SHARE &&
-          (amountCount > 1 || signature.startsWith("li "))),
-    )
-    .map(([signature]) => signature)
-  return new Set(signatures)
+function isRemark(line: PageLine): boolean {
+  if (line.labelKind || isDetail(line) || isHeading(formatLine(line))) return true
+  return (
+    !isListItem(line) &&
+    (line.isControl ||
+      isProse(line) ||
+      line.text.startsWith("*") ||
+      classifyLine(line.text) === "aside")
+  )
 }
 
-function readSegment({ lines, label, startIndex }: Segment): IngredientList & { score: number } {
-  const rows = joinIngredientRows(lines.filter((line) => line !== label))
-  const amountRows = new Set(rows.filter(hasAmount))
-  const signatures = findListSignatures(rows, amountRows)
-  const ingredients: string[] = []
-  const ingredientRows: PageLine[] = []
-  let heading: string | undefined
-  for (const row of rows) {
-    const isRemark =
-      !amountRows.has(row) &&
-      !isListItem(row) &&
-      (row.isControl || isProse(row) || row.text.startsWith("*"))
-    if (!amountRows.has(row) && isHeading(formatLine(row))) {
-      heading = label || ingredients.length > 0 || isHeading(row.text) ? formatLine(row) : undefined
-    } else if (signatures.has(row.signature) && !isRemark) {
-      if (heading) ingredients.push(heading)
-      heading = undefined
-      ingredients.push(row.text)
-      ingredientRows.push(row)
-    }
-  }
+/** Selects the lines that are laid out like those with amounts, so that "Salt" is kept too. */
+function selectIngredientLines({ lines, amountLines }: Segment): PageLine[] {
+  const lineCounts = countItems(lines.map(({ signature }) => signature))
+  const amountCounts = countItems(amountLines.map(({ signature }) => signature))
+  const amountLineSet = new Set(amountLines)
+  return lines.filter((line) => {
+    const amountCount = amountCounts.get(line.signature) ?? 0
+    const isMainList = amountCount > amountLines.length / 2
+    const isOtherList =
+      amountCount >= (lineCounts.get(line.signature) ?? 0) * MIN_AMOUNT_SHARE &&
+      (amountCount > 1 || isListItem(line))
+    return (isMainList || isOtherList) && (amountLineSet.has(line) || !isRemark(line))
+  })
+}
 
-  const amounts = ingredientRows.filter((row) => amountRows.has(row))
-  const measureCount = amounts.filter(({ text }) => parseLine(stripBullet(text)).unit).length
-  const isLabeled = label !== undefined || amounts.some((row) => row.markedKind === "ingredients")
-  const isList = isLabeled
-    ? ingredientRows.length > 1
-    : amounts.length >= MIN_UNLABELED_AMOUNT_COUNT && measureCount >= MIN_UNLABELED_MEASURE_COUNT
-  const lastBlock = ingredientRows.at(-1)?.block
-  const lastText = ingredientRows.at(-1)?.text ?? ""
-  const lastIndex = lines.findLastIndex(
-    ({ block, text }) =>
-      (block === lastBlock || block.parent === lastBlock) && lastText.includes(text),
-  )
-  const score = isList ? (amounts.length + measureCount) * (isLabeled ? LABEL_WEIGHT : 1) : 0
-  return { ingredients, startIndex, endIndex: startIndex + lastIndex + 1, score }
+function scoreSegment({ label, amountLines }: Segment): number {
+  const measureCount = amountLines.filter(
+    ({ text }) => classifyLine(stripBullet(text)) === "measured",
+  ).length
+  const score = amountLines.length + measureCount
+  if (label || amountLines.some(isMarked))
+    return amountLines.length > 1 || measureCount > 0 ? score * LABEL_WEIGHT : 0
+  return measureCount >= MIN_UNLABELED_MEASURE_COUNT ? score : 0
+}
+
+function readSegment(segment: Segment): IngredientList | undefined {
+  const { lines, label, startIndex } = segment
+  const ingredientLines = new Set(selectIngredientLines(segment))
+  const indexes = lines.flatMap((line, index) => (ingredientLines.has(line) ? [index] : []))
+  if (indexes.length < 2) return undefined
+  const ingredients = indexes.flatMap((index) => {
+    const previous = lines[index - 1]
+    // With no label above it, the first heading is the recipe's title.
+    const heading = previous && (label || index > indexes[0] ? formatLine(previous) : previous.text)
+    const hasHeading =
+      previous &&
+      !previous.labelKind &&
+      !ingredientLines.has(previous) &&
+      !isDetail(previous) &&
+      isHeading(heading)
+    return hasHeading ? [heading, lines[index].text] : [lines[index].text]
+  })
+  return {
+    ingredients,
+    startIndex: startIndex + indexes[0],
+    endIndex: startIndex + indexes[indexes.length - 1] + 1,
+  }
 }
 
 /** Finds the run of lines that is most likely to be the page's ingredient list. */
 export function findIngredientList(lines: PageLine[]): IngredientList | undefined {
-  let bestList: IngredientList | undefined
+  let bestSegment: Segment | undefined
   let bestScore = 0
-  for (const { score, ...list } of splitIntoSegments(lines).map(readSegment)) {
+  for (const segment of splitIntoSegments(lines)) {
+    const score = scoreSegment(segment)
     if (score <= bestScore * REPLACEMENT_RATIO) continue
-    bestList = list
+    bestSegment = segment
     bestScore = score
   }
-  return bestList
+  return bestSegment && readSegment(bestSegment)
 }

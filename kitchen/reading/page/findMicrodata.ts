@@ -1,6 +1,7 @@
 import { findElement, findElements } from "../html/findElements"
 import type { HtmlElement } from "../html/parseHtml"
-import { formatLine, joinIngredientRows, listPageLines } from "./pageLines"
+import { joinIngredientRows } from "./joinIngredientRows"
+import { formatLine, listPageLines } from "./pageLines"
 import { type SchemaNode, normalizeTerm } from "./schemaValues"
 
 function getItemType({ attributes }: HtmlElement): string | undefined {
@@ -11,10 +12,6 @@ function listPropertyNames({ attributes }: HtmlElement): string[] {
   return (attributes.itemprop ?? attributes.property)?.match(/\S+/g)?.map(normalizeTerm) ?? []
 }
 
-function isIngredientProperty(element: HtmlElement): boolean {
-  return listPropertyNames(element).some((name) => name.includes("ingredient"))
-}
-
 function isNestedItem(element: HtmlElement): boolean {
   return (
     getItemType(element) !== undefined &&
@@ -22,15 +19,14 @@ function isNestedItem(element: HtmlElement): boolean {
   )
 }
 
-function readPropertyValue(element: HtmlElement): unknown {
+function readPropertyValue(element: HtmlElement, name: string): unknown {
   if (isNestedItem(element)) return readItem(element)
   const { content, datetime, src, href } = element.attributes
-  const isUrlProperty = listPropertyNames(element).some((name) => /image|url/.test(name))
-  const attributeValue = content || datetime || (isUrlProperty && (src || href))
+  const attributeValue = content || datetime || (/image|url/.test(name) && (src || href))
   if (attributeValue) return attributeValue
-  const lines = listPageLines(element)
-  if (isIngredientProperty(element)) return joinIngredientRows(lines).map(formatLine)
-  return lines.length === 1 ? lines[0].text : lines.map(formatLine)
+  const lines = joinIngredientRows(listPageLines(element))
+  const isList = lines.length > 1 && /ingredient|instructions|text/.test(name)
+  return isList ? lines.map(formatLine) : lines.map(({ text }) => text).join(" ")
 }
 
 // Wrappers such as `articleBody` hold the whole page, and only the properties inside them are read.
@@ -48,7 +44,7 @@ function readItem(item: HtmlElement): SchemaNode {
       const name = listPropertyNames(element).find((term) => READ_PROPERTY_PATTERN.test(term))
       if (name && !enclosingNames.includes(name)) {
         if (!properties.has(name)) properties.set(name, [])
-        properties.get(name)?.push(readPropertyValue(element))
+        properties.get(name)?.push(readPropertyValue(element, name))
       }
       if (getItemType(element) === undefined) {
         collectProperties(element, name ? [...enclosingNames, name] : enclosingNames)

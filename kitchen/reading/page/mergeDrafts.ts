@@ -1,7 +1,8 @@
 import type { Draft } from "../../recipe/draft"
 import { isHeading } from "../../recipe/sections"
 import { endsSentence } from "../cleanLines"
-import { listWords, measureCoverage } from "./compareText"
+import { listWords } from "../text/vocabulary"
+import { measureCoverage } from "./compareText"
 
 const MIN_AMOUNT_SHARE = 0.25
 // Some sites publish only a summary, the first steps, or the whole method as one paragraph.
@@ -20,7 +21,8 @@ function containsText(lines: string[], otherLines: string[], minCoverage: number
 function chooseIngredients(primary: string[], fallback: string[]): string[] {
   if (primary.length === 0) return fallback
   const addsAmounts = !hasAmounts(primary) && hasAmounts(fallback)
-  return addsAmounts && containsText(fallback, primary, 0.7) ? fallback : primary
+  const isUnsplit = primary.length === 1
+  return (addsAmounts || isUnsplit) && containsText(fallback, primary, 0.7) ? fallback : primary
 }
 
 function chooseSteps(primary: string[], fallback: string[]): string[] {
@@ -37,7 +39,12 @@ function chooseSteps(primary: string[], fallback: string[]): string[] {
 
 /** True where `mergeDrafts` would keep the draft's title, ingredients and steps in every case. */
 export function isCompleteDraft({ title, ingredients, steps }: Draft): boolean {
-  return title !== "" && hasAmounts(ingredients) && steps.length > MAX_SUMMARY_STEP_COUNT
+  return (
+    title !== "" &&
+    ingredients.length > 1 &&
+    hasAmounts(ingredients) &&
+    steps.length > MAX_SUMMARY_STEP_COUNT
+  )
 }
 
 /** Fills the gaps of `primary` from a less reliable reading of the same page. */

@@ -1,15 +1,13 @@
-import { findUnit } from "../../amounts/units"
 import { formatHeading, isHeading } from "../../recipe/sections"
 import { endsSentence, stripStepNumber, tidyLine } from "../cleanLines"
 import { extractTextLines, isBlockElement } from "../html/extractText"
 import type { HtmlElement } from "../html/parseHtml"
-import type { SectionKind } from "../text/sectionLabels"
+import { type SectionKind, getSectionKind } from "../text/sectionLabels"
 import { getMarkedKind, isBoilerplate, isEmphasis } from "./classifyElement"
 
 /** The `headingLevel` of a line that is emphasised without being an h1 to h6. */
 export const EMPHASIS_LEVEL = 7
 
-const MAX_ROW_LINE_COUNT = 4
 const MIN_SENTENCE_LENGTH = 25
 const MIN_PARAGRAPH_LENGTH = 100
 
@@ -29,12 +27,18 @@ interface LineContext {
 
 export interface PageLine extends LineContext {
   text: string
+  /** The section that the line is the label of, as "Method" is. */
+  labelKind?: SectionKind
+  /** The innermost element that contains the whole line. */
+  element: HtmlElement
 }
 
 function extendContext(parent: LineContext, element: HtmlElement): LineContext {
   const { tagName } = element
   const depth = parent.depth + 1
-  const startsBlock = tagName === "li" || (isBlockElement(element) && !isListItem(parent))
+  const isInsideRow =
+    isListItem(parent) || (parent.block.tagName === "tr" && parent.markedKind === "ingredients")
+  const startsBlock = tagName === "li" || (isBlockElement(element) && !isInsideRow)
   const emphasisLevel = isEmphasis(element) ? EMPHASIS_LEVEL : undefined
   const inheritedLevel =
     parent.headingLevel === EMPHASIS_LEVEL && isBlockElement(element)
@@ -46,7 +50,7 @@ function extendContext(parent: LineContext, element: HtmlElement): LineContext {
     depth,
     headingLevel: /^h[1-6]$/.test(tagName) ? Number(tagName[1]) : (inheritedLevel ?? emphasisLevel),
     isControl: parent.isControl || tagName === "a" || tagName === "button",
-    markedKind: getMarkedKind(element) ?? parent.markedKind,
+    markedKind: getMarkedKind(element, parent.markedKind),
   }
 }
 
@@ -61,7 +65,12 @@ export function listPageLines(root: HtmlElement): PageLine[] {
     return context
   }
   return extractTextLines(root, isBoilerplate)
-    .map(({ text, element }) => ({ text: tidyLine(text), ...getContext(element) }))
+    .map(({ text, element }) => ({
+      text: tidyLine(text),
+      labelKind: getSectionKind(text),
+      element,
+      ...getContext(element),
+    }))
     .filter(({ text }) => /[\p{L}\p{N}]/u.test(text))
 }
 
@@ -79,45 +88,4 @@ export function formatLine({ text, headingLevel }: PageLine): string {
   if (!headingLevel || endsSentence(text)) return text
   const heading = formatHeading(stripStepNumber(text))
   return isHeading(heading) ? heading : text
-}
-
-function isAmountOnly(text: string): boolean {
-  const unit = text.replace(/^[\p{N}\s.,/⁄–-]+/u, "")
-  return unit === "" || findUnit(unit) !== undefined
-}
-
-function getRowElement(line: PageLine): HtmlElement | undefined {
-  return isListItem(line) ? line.block : line.block.parent
-}
-
-function joinRow(row: PageLine[]): PageLine[] {
-  if (row.length === 1 || row.length > MAX_ROW_LINE_COUNT) return row
-  const texts = row.map(({ text }) => text)
-  const amounts = texts.filter(isAmountOnly)
-  const names = texts.filter((text) => !isAmountOnly(text))
-  const isOneIngredient = isListItem(row[0])
-    ? amounts.length > 0 || !names.slice(1).some((name) => /^\p{N}/u.test(name))
-    : amounts.length > 0 && names.length <= 1
-  if (!isOneIngredient) return row
-  const block = getRowElement(row[0]) ?? row[0].block
-  return [
-    {
-      ...row[0],
-      block,
-      text: [...amounts, ...names].join(" "),
-      headingLevel: undefined,
-      isControl: false,
-    },
-  ]
-}
-
-/** Joins an ingredient's amount, name and remark where the page puts each in its own block. */
-export function joinIngredientRows(lines: PageLine[]): PageLine[] {
-  const rows: PageLine[][] = []
-  lines.forEach((line, index) => {
-    if (index > 0 && getRowElement(line) === getRowElement(lines[index - 1]))
-      rows[rows.length - 1].push(line)
-    else rows.push([line])
-  })
-  return rows.flatMap(joinRow)
 }

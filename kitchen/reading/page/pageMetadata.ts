@@ -4,7 +4,8 @@ import { findElement, findElements } from "../html/findElements"
 import type { HtmlElement } from "../html/parseHtml"
 import { getSectionKind } from "../text/sectionLabels"
 import { isBoilerplate } from "./classifyElement"
-import { listWords, measureCoverage } from "./compareText"
+import { listWords } from "../text/vocabulary"
+import { measureCoverage } from "./compareText"
 import type { PageLine } from "./pageLines"
 
 const MAX_COMPARED_LENGTH = 200

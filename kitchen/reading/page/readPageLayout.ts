@@ -1,24 +1,40 @@
 import type { Draft } from "../../recipe/draft"
 import type { HtmlElement } from "../html/parseHtml"
-import { getSectionKind } from "../text/sectionLabels"
+import { type Details, isDetailLabel, parseDetails } from "../text/parseDetails"
 import { cleanIngredients, cleanSteps } from "./cleanRecipeLines"
 import { findIngredientList } from "./findIngredientList"
-import { findLabeledSteps, readSection } from "./findSteps"
-import { listPageLines } from "./pageLines"
+import { findMethod } from "./findMethod"
+import { joinIngredientRows } from "./joinIngredientRows"
+import { type PageLine, listPageLines } from "./pageLines"
 import { findMetaContent, findPageTitle } from "./pageMetadata"
+import { readSection } from "./readSection"
 import { resolveWebUrl } from "./resolveWebUrl"
 
+// Yields and times further above the ingredients than this usually belong to other recipes.
+const MAX_DETAIL_DISTANCE = 25
+
+function readDetails(lines: PageLine[]): Details {
+  const details = lines.map(({ text }, index) => {
+    const labeledText = isDetailLabel(text) ? `${text} ${lines[index + 1]?.text ?? ""}` : text
+    return parseDetails(labeledText)?.details
+  })
+  return details.reduce<Details>((earlier, later) => ({ ...later, ...earlier }), {})
+}
+
+/** Guesses the recipe from the page's text and layout. What is not found is left empty. */
 export function readPageLayout(root: HtmlElement, url: string): Draft {
-  const lines = listPageLines(root)
+  const lines = joinIngredientRows(listPageLines(root))
   const list = findIngredientList(lines)
-  const method =
-    findLabeledSteps(lines, list?.endIndex ?? 0) ?? (list && readSection(lines, list.endIndex))
-  const hasNotes = method && getSectionKind(lines[method.endIndex]?.text ?? "") === "notes"
+  const method = findMethod(lines, list)
+  const startIndex = list?.startIndex ?? lines.length
+  const endIndex = Math.max(list?.endIndex ?? 0, method?.endIndex ?? 0)
+  const notes = lines[endIndex]?.labelKind === "notes" ? readSection(lines, endIndex) : undefined
   return {
-    title: findPageTitle(root, lines.slice(0, list && list.startIndex + 1)),
+    title: findPageTitle(root, lines.slice(0, startIndex + 1)),
     ingredients: cleanIngredients(list?.ingredients ?? []),
     steps: cleanSteps(method?.texts ?? []),
-    notes: hasNotes ? readSection(lines, method.endIndex)?.texts.join("\n") : undefined,
+    notes: notes?.texts.join("\n"),
+    ...readDetails(lines.slice(Math.max(startIndex - MAX_DETAIL_DISTANCE, 0), endIndex + 1)),
     imageUrl: resolveWebUrl(findMetaContent(root, "og:image"), url),
     sourceUrl: resolveWebUrl(findMetaContent(root, "og:url"), url),
   }

@@ -1,7 +1,8 @@
 import { formatHeading, isHeading } from "../../recipe/sections"
-import { isObject, isString } from "../../records/guards"
+import { isObject } from "../../records/guards"
 import { endsSentence, stripStepNumber } from "../cleanLines"
 import { getSectionKind } from "../text/sectionLabels"
+import { splitIngredientList } from "../text/splitInlineLists"
 import { cleanIngredients, cleanSteps } from "./cleanRecipeLines"
 import { getComparisonKey } from "./compareText"
 import {
@@ -67,8 +68,8 @@ function readStep(node: SchemaNode): string[] {
 
 export function readSchemaIngredients(value: unknown): string[] {
   const lines = readList(value, readIngredient)
-  const isOneLineList = isString(value) && lines.length === 1
-  return cleanIngredients(isOneLineList ? lines[0].split(/[,;] (?=[\d¼-¾⅐-⅞])/) : lines)
+  const isOneLineList = lines.length === 1
+  return cleanIngredients(isOneLineList ? splitIngredientList(lines[0]) : lines)
 }
 
 export function readSchemaSteps(value: unknown): string[] {

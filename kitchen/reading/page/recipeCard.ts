@@ -1,8 +1,10 @@
 import { isHeading } from "../../recipe/sections"
 import { type HtmlElement, parseElementAt } from "../html/parseHtml"
 import { getSectionKind } from "../text/sectionLabels"
-import { listWords, measureCoverage } from "./compareText"
-import { type PageLine, formatLine, joinIngredientRows, listPageLines } from "./pageLines"
+import { listWords } from "../text/vocabulary"
+import { measureCoverage } from "./compareText"
+import { joinIngredientRows } from "./joinIngredientRows"
+import { type PageLine, formatLine, listPageLines } from "./pageLines"
 
 const MAX_TAG_LENGTH = 400
 const MAX_ELEMENT_COUNT = 150

@@ -1,0 +1,105 @@
+import { findUnit } from "../../amounts/units"
+import { endsSentence } from "../cleanLines"
+import { listAncestors } from "../html/findElements"
+import type { HtmlElement } from "../html/parseHtml"
+import { isDetailLabel } from "../text/parseDetails"
+import { countItems } from "./countItems"
+import type { PageLine } from "./pageLines"
+
+const MAX_ROW_LINE_COUNT = 4
+const MIN_GRID_ROW_COUNT = 3
+const ROW_TAGS = new Set(["li", "tr"])
+const LEADING_NUMBER_PATTERN = /^\p{N}[\p{N}\s.,/⁄–-]*/u
+
+interface Row {
+  element: HtmlElement
+  lines: PageLine[]
+}
+
+function startsWithNumber({ text }: PageLine): boolean {
+  return LEADING_NUMBER_PATTERN.test(text)
+}
+
+/** True for "2", "tbsp" and "2 tbsp". */
+function isAmountOnly({ text }: PageLine): boolean {
+  const unit = text.replace(LEADING_NUMBER_PATTERN, "")
+  return unit === "" || findUnit(unit) !== undefined
+}
+
+/** The elements that could be the row of `line`: a few ancestors, up to a list item or table row. */
+function listRowCandidates(line: PageLine): HtmlElement[] {
+  const ancestors = listAncestors(line.block).slice(0, MAX_ROW_LINE_COUNT + 1)
+  const rowIndex = ancestors.findIndex(({ tagName }) => ROW_TAGS.has(tagName))
+  return rowIndex < 0 ? ancestors : ancestors.slice(0, rowIndex + 1)
+}
+
+/** Groups lines by the outermost element that holds only a few of them, with at most one number. */
+function groupIntoRows(lines: PageLine[]): Row[] {
+  const candidates = lines.map(listRowCandidates)
+  const lineCounts = countItems(candidates.flat())
+  const numberCounts = countItems(
+    candidates.filter((_, index) => startsWithNumber(lines[index])).flat(),
+  )
+  const rows: Row[] = []
+  lines.forEach((line, index) => {
+    const element = candidates[index].findLast(
+      (candidate) =>
+        (lineCounts.get(candidate) ?? 0) <= MAX_ROW_LINE_COUNT &&
+        (numberCounts.get(candidate) ?? 0) <= 1,
+    )
+    const lastRow = rows.at(-1)
+    if (lastRow && lastRow.element === element) lastRow.lines.push(line)
+    else rows.push({ element: element ?? line.block, lines: [line] })
+  })
+  return rows
+}
+
+function canBeIngredient({ lines }: Row): boolean {
+  return (
+    lines.length > 1 &&
+    lines.every(
+      ({ text, labelKind, markedKind }) =>
+        !labelKind &&
+        !isDetailLabel(text) &&
+        !text.endsWith(":") &&
+        (markedKind === "ingredients" || (!markedKind && !endsSentence(text) && text.length < 60)),
+    )
+  )
+}
+
+function getGridKey({ element }: Row): string {
+  return `${element.tagName} ${element.attributes.class}`
+}
+
+function joinRow({ element, lines }: Row): PageLine {
+  const amountIndex = Math.max(lines.findIndex(startsWithNumber), 0)
+  const amountCount = lines[amountIndex + 1] && isAmountOnly(lines[amountIndex + 1]) ? 2 : 1
+  const texts = lines.map(({ text }) => text)
+  const amounts = texts.splice(amountIndex, amountCount)
+  const text = [...amounts, ...texts].join(" ")
+  return {
+    ...lines[0],
+    text,
+    element,
+    block: element,
+    signature: `${element.tagName} ${listAncestors(element).length}`,
+    headingLevel: undefined,
+    isControl: lines.every((line) => line.isControl),
+  }
+}
+
+/** Joins an ingredient's amount, name and remark where the page puts each in its own block. */
+export function joinIngredientRows(lines: PageLine[]): PageLine[] {
+  const rows = groupIntoRows(lines)
+  const gridRowCounts = countItems(
+    rows.filter((row) => canBeIngredient(row) && row.lines.some(startsWithNumber)).map(getGridKey),
+  )
+  return rows.flatMap((row) => {
+    const isOneIngredient =
+      canBeIngredient(row) &&
+      (ROW_TAGS.has(row.element.tagName) ||
+        row.lines.some(isAmountOnly) ||
+        (gridRowCounts.get(getGridKey(row)) ?? 0) >= MIN_GRID_ROW_COUNT)
+    return isOneIngredient ? [joinRow(row)] : row.lines
+  })
+}

@@ -19,10 +19,12 @@ const STEP_NUMBER_PATTERN = new RegExp(
   "iu",
 )
 const SENTENCE_END_PATTERN = /[.!?…。！？]["'”’)\]]{0,3}$/
-const SENTENCE_START_PATTERN = /^["'“‘(¡¿]?\p{Lu}/u
-// Abbreviations that a capitalised word follows within one sentence: "2 Tbsp. Dijon mustard".
+const CAPITAL_START_PATTERN = /^["'“‘(¡¿]?\p{Lu}/u
+// Abbreviations that a capitalised word can follow within a sentence: "2 Tbsp. Dijon mustard".
 const ABBREVIATION_PATTERN =
-  /(?:^|[\d(¼-¾⅐-⅞-])(?:[tT]|c|[tT](?:bsps?|bls?p?|bs|sps?)|TBSP|TSP|oz|lbs?|pt|qt|pkg|pkt|fl|lg|sm|med|doz|[aA]pprox|ca|No|St|Dr|Mrs?|Ms|vs|e\.g|i\.e|z\.B|bzw|evtl|ggf)\.$/
+  /^\(?(?:[\d¼-¾⅐-⅞/.-]{0,6}(?:t|tb(?:sps?|ls?p?|s)?|tsps?|oz|lbs?|pt|qt)|\d?c|pkg|pkt|fl|lg|sm|med|doz|approx|ca|no|st|dr|mrs?|ms|vs|e\.g|i\.e|z\.b|bzw|evtl|ggf)\.$/i
+// Where letter case gives no evidence, these words show that a full stop ended an abbreviation.
+const CONTINUATION_WORD_PATTERN = /^(?:or|and|at|for|until|till|per|more|longer|oven|pan|thick)$/i
 
 /** Normalises to NFC, removes invisible characters and collapses whitespace to single spaces. */
 export function tidyLine(line: string): string {
@@ -51,6 +53,7 @@ export function stripStepNumber(line: string): string {
   return line.replace(STEP_NUMBER_PATTERN, "")
 }
 
+/** True when `text` ends in sentence punctuation that is not the full stop of an abbreviation. */
 export function endsSentence(text: string): boolean {
   return (
     SENTENCE_END_PATTERN.test(text.slice(-4)) &&
@@ -61,13 +64,18 @@ export function endsSentence(text: string): boolean {
 /** Splits a tidied paragraph into sentences. An abbreviation such as "Tbsp." ends none. */
 export function splitSentences(paragraph: string): string[] {
   const words = paragraph.split(" ")
+  const isCaseless = !/(?:^|\. )\p{Lu}\p{Ll}/u.test(paragraph)
+  const startsSentence = (word: string): boolean =>
+    isCaseless
+      ? /^\p{L}/u.test(word) && !CONTINUATION_WORD_PATTERN.test(word)
+      : CAPITAL_START_PATTERN.test(word)
   const sentences: string[] = []
   let startIndex = 0
   words.forEach((word, index) => {
     const isListNumber = index === startIndex && /^\d+\.$/.test(word)
     const isBoundary =
       index === words.length - 1 ||
-      (!isListNumber && endsSentence(word) && SENTENCE_START_PATTERN.test(words[index + 1]))
+      (!isListNumber && endsSentence(word) && startsSentence(words[index + 1]))
     if (!isBoundary) return
     sentences.push(words.slice(startIndex, index + 1).join(" "))
     startIndex = index + 1

@@ -30,6 +30,8 @@ const TERM_PATTERN = new RegExp(
   "gu",
 )
 const RANGE_SEPARATOR_PATTERN = new RegExp(`^\\.?${RANGE_SEPARATOR}$`)
+// Recipe pages repeat each unit for screen readers: "1 hour hr 10 minutes mins".
+const TERM_SEPARATOR_PATTERN = /^[., ]*(?:and|und|et|y|e|en|&|\+|hrs?|d)? ?$/
 const BARE_NUMBER_PATTERN = new RegExp(`^${NUMBER_SOURCE}(?:${RANGE_SEPARATOR}${NUMBER_SOURCE})?$`)
 const FILLER_WORD_PATTERN = /^(?:about|approx\w*|around|ca|under|less|than|and|to|or|bis|und|et)$/
 
@@ -66,7 +68,7 @@ export function parseDuration(text: string): number | undefined {
     if (!unitMinutes) continue
     const separator = duration.slice(previousEndIndex, match.index)
     if (RANGE_SEPARATOR_PATTERN.test(separator)) totalMinutes = 0
-    else if (totalMinutes > 0 && !/^[., ]*(?:and|und|et|y|e|en|&|\+)? ?$/.test(separator)) break
+    else if (totalMinutes > 0 && !TERM_SEPARATOR_PATTERN.test(separator)) break
     totalMinutes += parseNumber(upperBound ?? lowerBound) * unitMinutes
     previousEndIndex = match.index + term.length
   }

@@ -1,8 +1,10 @@
 import { formatHeading } from "../../recipe/sections"
+import { capitalizeText } from "./letterCase"
 import { parseDetails } from "./parseDetails"
 import { ROLES, scoreRole, scoreTransition, type LineContext, type Role } from "./roleScores"
 import { parseSectionLabel, type SectionKind } from "./sectionLabels"
-import type { TextLine } from "./textLines"
+import { isSentenceKind, type TextLine } from "./textLines"
+import { listWords } from "./vocabulary"
 
 export interface AssignedLine extends TextLine {
   role: Role
@@ -15,17 +17,36 @@ interface RolePath {
   previous?: RolePath
 }
 
+const ENGLISH_WORD_PATTERN = /^(?:the|and|with|until|you|into|it|is|are)$/
+const MIN_ENGLISH_WORD_SHARE = 0.03
+
 function isEnglishText(lines: TextLine[]): boolean {
-  const instructionCount = lines.filter((line) => line.kind === "instruction").length
-  return instructionCount * 4 >= lines.filter((line) => line.kind === "prose").length
+  const sentences = lines.filter((line) => isSentenceKind(line.kind))
+  const instructions = sentences.filter((line) => line.kind === "instruction")
+  if (2 * instructions.length >= sentences.length) return true
+  const words = sentences.flatMap((line) => listWords(line.text))
+  const englishWords = words.filter((word) => ENGLISH_WORD_PATTERN.test(word))
+  return englishWords.length >= words.length * MIN_ENGLISH_WORD_SHARE
 }
 
 /** The line that stands for the qualifier of a label: "serves 4", or "For the sauce:". */
 function buildQualifierLine(labelLine: TextLine, qualifier: string): TextLine {
   if (parseDetails(qualifier)) return { ...labelLine, kind: "detail", text: qualifier }
   if (/\d/.test(qualifier)) return { ...labelLine, kind: "aside" }
-  const text = formatHeading(qualifier[0].toUpperCase() + qualifier.slice(1))
+  const text = formatHeading(capitalizeText(qualifier))
   return { ...labelLine, kind: "heading", text }
+}
+
+/** Above the recipe, "Tips" opens no section and "How to make scones" is a name. */
+function demoteLeadingLabels(lines: TextLine[]): TextLine[] {
+  let isAboveRecipe = true
+  return lines.map((line) => {
+    const label = line.kind === "label" ? parseSectionLabel(line.text) : undefined
+    if (isAboveRecipe && label?.namesDish) return { ...line, kind: "food" }
+    if (isAboveRecipe && label?.kind === "notes") return { ...line, kind: "aside" }
+    if (label || line.kind === "measured") isAboveRecipe = false
+    return line
+  })
 }
 
 /** Replaces the ingredients and steps labels by context on the other lines. */
@@ -36,7 +57,9 @@ function buildContexts(lines: TextLine[]): LineContext[] {
   let sectionStartIndex = 0
   const appendLine = (line: TextLine): void => {
     const followsLabel = section !== undefined && contexts.length === sectionStartIndex
-    contexts.push({ line, previous: contexts.at(-1)?.line, section, followsLabel, isEnglish })
+    const previousContext = contexts.at(-1)
+    if (previousContext) previousContext.next = line
+    contexts.push({ line, previous: previousContext?.line, section, followsLabel, isEnglish })
   }
 
   for (const line of lines) {
@@ -59,7 +82,7 @@ function selectBestPath(paths: RolePath[]): RolePath {
 
 /** Assigns the sequence of roles with the highest total score, by the Viterbi algorithm. */
 export function assignRoles(lines: TextLine[]): AssignedLine[] {
-  const contexts = buildContexts(lines)
+  const contexts = buildContexts(demoteLeadingLabels(lines))
   let paths: RolePath[] = [{ role: "preamble", score: 0 }]
   for (const context of contexts) {
     const previousPaths = paths

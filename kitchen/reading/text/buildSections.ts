@@ -1,30 +1,17 @@
 import { normalizeDecimals } from "../../amounts/normalizeDecimals"
-import { formatHeading, isHeading } from "../../recipe/sections"
-import { endsSentence, splitSentences } from "../cleanLines"
+import { formatHeading } from "../../recipe/sections"
+import { splitSentences } from "../cleanLines"
 import type { AssignedLine } from "./assignRoles"
 import { isCompleteIngredient, splitIngredientList } from "./splitInlineLists"
+import { isSubheading } from "./subheadings"
 import { getLineKind, type TextLine } from "./textLines"
 
-const COMPONENT_PATTERN =
-  /^(?:the )?(?:assembly|base|batter|cake|crumble|crust|dough|dressing|filling|frosting|garnish|glaze|icing|marinade|pastry|sauce|sponge|streusel|toppings?|to (?:serve|finish|decorate|assemble)|.+ (?:ingredients|instructions|directions))$/i
-
-function isUpperCase(text: string): boolean {
-  return /\p{Lu}{3}/u.test(text) && !/\p{Ll}/u.test(text)
-}
-
-/** True when the wording, case or marker of a line sets it apart from the list that follows it. */
-function isSubheading(line: TextLine, next: TextLine | undefined): boolean {
-  if (!next || endsSentence(line.text) || !isHeading(formatHeading(line.text))) return false
-  if (line.kind === "heading" || line.marker === "emphasis") return true
-  if (line.marker || line.text.includes(":")) return false
-  if (next.marker === "bullet" || next.marker === "number") return true
-  if (isUpperCase(line.text) && !isUpperCase(next.text)) return true
-  return COMPONENT_PATTERN.test(line.text) && next.kind !== "food" && next.kind !== "phrase"
-}
-
-function formatLines(lines: TextLine[]): string[] {
+/** Lists the texts of `lines`, with each sub-heading in the form that `isHeading` accepts. */
+export function formatLines(lines: TextLine[]): string[] {
   return lines.map((line, index) =>
-    isSubheading(line, lines.at(index + 1)) ? formatHeading(line.text) : line.text,
+    index < lines.length - 1 && isSubheading(line, lines[index + 1])
+      ? formatHeading(line.text)
+      : line.text,
   )
 }
 
@@ -36,10 +23,6 @@ export function buildIngredients(lines: TextLine[]): string[] {
       return items.filter(isCompleteIngredient).length >= minAmountCount ? items : text
     })
     .map(normalizeDecimals)
-}
-
-export function buildSteps(lines: TextLine[]): string[] {
-  return formatLines(lines)
 }
 
 /** Splits a method that is one unnumbered paragraph into a line for each sentence. */

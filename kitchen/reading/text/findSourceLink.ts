@@ -1,3 +1,4 @@
+import { LINK_PATTERN } from "./surroundings"
 import type { TextLine } from "./textLines"
 
 export interface SourceLink {
@@ -6,7 +7,6 @@ export interface SourceLink {
   redundantLine?: TextLine
 }
 
-const LINK_PATTERN = /\b(?:https?:\/\/|www\.)[^\s<>"]*[^\s<>".,;:!?)]/i
 const SOURCE_CAPTION_PATTERN = /\b(?:source|recipe|from|original|found)\b/i
 const PLAIN_CAPTION_PATTERN =
   /^\W{0,3}(?:source|link|url|from|(?:full |original )?recipe(?: from)?)?\W{0,5}$/i

@@ -29,6 +29,7 @@ export function holdsRecipe(
   const words = instructions.flatMap(listWords)
   const cookingVerbCount = countWords(words, COOKING_VERBS)
   if (measuredCount > 0 || foodCount >= 2) return instructions.length > 0
+  if (ingredients.length >= 2 && cookingVerbCount > 0) return true
   return (
     instructions.length >= 2 &&
     cookingVerbCount > 0 &&

@@ -1,89 +1,93 @@
 import { endsSentence } from "../cleanLines"
 import { startsWithAmount } from "./classifyLine"
-import { getLineKind, type TextLine } from "./textLines"
+import { isUpperCase, startsLowerCase } from "./letterCase"
+import { getLineKind, isSentenceKind, type TextLine } from "./textLines"
 
 const MIN_WRAP_WIDTH = 24
 const MAX_WRAP_WIDTH = 130
 // Text set in a proportional font wraps at a varying number of characters.
 const WIDTH_TOLERANCE = 0.85
-const MIN_WRAP_COUNT = 2
-const UNFINISHED_PATTERN =
-  /(?: (?:a|an|the|and|or|of|to|for|with|into|at|until|about|plus|from|finely|thinly|roughly|freshly)|&)$/i
-const SENTENCE_KINDS: TextLine["kind"][] = ["instruction", "cookingProse", "prose"]
-const INGREDIENT_KINDS: TextLine["kind"][] = ["measured", "counted", "unmeasured"]
+const DANGLING_WORD_PATTERN = / (?:a|an|the|and|or|of|to|for|with|into|at|until|about|plus|from|&)$/
 
-function startsLowerCase(line: TextLine): boolean {
-  return /^\p{Ll}/u.test(line.text)
+/** A line break between `last` and `next`, in the item that starts at `first`. */
+interface LineBreak {
+  first: TextLine
+  last: TextLine
+  next: TextLine
+  /** True when `last` reaches the wrap width. */
+  isFull: boolean
 }
 
-/** Estimates the column at which the text was wrapped, from lines that break mid-sentence. */
-function estimateWrapWidth(lines: TextLine[]): number {
-  const widths = lines
-    .filter((line, index) => {
-      const next = lines.at(index + 1)
-      if (!next || next.startsParagraph || next.marker || endsSentence(line.text)) return false
-      if (line.width < MIN_WRAP_WIDTH || line.width > MAX_WRAP_WIDTH) return false
-      if (UNFINISHED_PATTERN.test(line.text)) return true
-      if (INGREDIENT_KINDS.includes(line.kind)) return false
-      const isSentence = SENTENCE_KINDS.includes(line.kind)
-      if (!startsLowerCase(line))
-        return (
-          (startsLowerCase(next) && (isSentence || endsSentence(next.text))) ||
-          (isSentence &&
-            !/\p{Ll}/u.test(line.text) &&
-            next.kind !== "instruction" &&
-            endsSentence(next.text))
-        )
-      return isSentence && next.kind !== "instruction" && endsSentence(next.text)
-    })
-    .map((line) => line.width)
-  const wrapWidth = widths.reduce((max, width) => Math.max(max, width), 0)
-  const widerLines = lines.filter(
-    (line) => SENTENCE_KINDS.includes(line.kind) && line.width * WIDTH_TOLERANCE > wrapWidth,
+/** True when the grammar of `last` requires `next`: a dangling word, hyphen or parenthesis. */
+function isUnfinished(last: TextLine, next: TextLine): boolean {
+  const text = isUpperCase(last.text) ? last.text.toLowerCase() : last.text
+  return (
+    DANGLING_WORD_PATTERN.test(text) ||
+    /\p{L}-$/u.test(text) ||
+    (text.lastIndexOf("(") > text.lastIndexOf(")") && /^[^(]*\)/.test(next.text))
   )
-  return widths.length > widerLines.length * MIN_WRAP_COUNT ? wrapWidth : Infinity
 }
 
-/** True when `next` continues the item that starts at `first` and so far ends at `last`. */
-function isContinuation(
-  first: TextLine,
-  last: TextLine,
-  next: TextLine,
-  wrapWidth: number,
-): boolean {
+/** True when `next` cannot be the start of an item that is written like `first`. */
+function startsMidSentence(first: TextLine, next: TextLine): boolean {
+  if (!startsLowerCase(first.text) && startsLowerCase(next.text)) return true
+  const isCaseless =
+    startsLowerCase(first.text) || isUpperCase(next.text) || /^\p{N}/u.test(next.text)
+  return isCaseless && next.kind !== "instruction" && endsSentence(next.text)
+}
+
+function isEvidentWrap(line: TextLine, next: TextLine | undefined): boolean {
+  if (!next || next.startsParagraph || next.marker || /[.!?:]$/.test(line.text)) return false
+  if (line.width < MIN_WRAP_WIDTH || line.width > MAX_WRAP_WIDTH) return false
+  if (isUnfinished(line, next)) return true
+  if (startsWithAmount(line.text)) return false
+  return (isSentenceKind(line.kind) || endsSentence(next.text)) && startsMidSentence(line, next)
+}
+
+/** Estimates the column at which the text was wrapped. Infinity when it is not wrapped. */
+function estimateWrapWidth(lines: TextLine[]): number {
+  const wrappedLines = lines.filter((line, index) => isEvidentWrap(line, lines.at(index + 1)))
+  const wrapWidth = wrappedLines.reduce((max, line) => Math.max(max, line.width), 0)
+  const widerLines = lines.filter(
+    (line) => isSentenceKind(line.kind) && line.width * WIDTH_TOLERANCE > wrapWidth,
+  )
+  return wrappedLines.length > 2 * widerLines.length ? wrapWidth : Infinity
+}
+
+function reachesWrapWidth(last: TextLine, next: TextLine, wrapWidth: number): boolean {
+  const widthWithNextWord = last.width + 1 + next.text.split(" ", 1)[0].length
+  const minWidth = endsSentence(last.text) ? wrapWidth - 2 : wrapWidth * WIDTH_TOLERANCE
+  return widthWithNextWord > minWidth && last.width * WIDTH_TOLERANCE <= wrapWidth
+}
+
+function continuesIngredient({ first, last, next, isFull }: LineBreak): boolean {
+  if (/^\(.*\)$/.test(next.text)) return true
+  if (startsWithAmount(next.text) || !startsLowerCase(next.text)) return false
+  const endsWithComma = last.text.endsWith(",")
+  if (first.marker) return isFull || endsWithComma
+  if (next.kind === "food" || next.kind === "unmeasured") return false
+  return endsWithComma || (isFull && next.kind === "phrase")
+}
+
+function isContinuation(lineBreak: LineBreak): boolean {
+  const { first, last, next, isFull } = lineBreak
   if (next.startsParagraph || next.marker || first.marker === "emphasis") return false
   if (first.kind === "label" || first.kind === "detail") return false
-  const widthWithNextWord = last.width + 1 + next.text.split(" ", 1)[0].length
-  const isFull =
-    widthWithNextWord > wrapWidth * WIDTH_TOLERANCE && last.width * WIDTH_TOLERANCE <= wrapWidth
-  const isUnfinished = UNFINISHED_PATTERN.test(last.text)
-  const changesCase = startsLowerCase(next) && !startsLowerCase(first)
+  if (isUnfinished(last, next)) return true
 
-  if (next.kind === "label" || next.kind === "detail" || next.kind === "aside") {
-    return !endsSentence(last.text) && (isUnfinished || (isFull && changesCase))
+  const isMidSentence = !endsSentence(last.text) && startsMidSentence(first, next)
+  if (first.kind === "aside" || ["label", "detail", "aside"].includes(next.kind)) {
+    return isFull && isMidSentence && !/^(?:http|www)/.test(next.text)
   }
-  if (isUnfinished || /\p{L}-$/u.test(last.text.slice(-3))) return true
-  if (last.text.lastIndexOf("(") > last.text.lastIndexOf(")") && /^[^(]*\)/.test(next.text)) {
-    return true
-  }
-  if (first.kind === "aside") return isFull && changesCase
   if (startsWithAmount(first.text) && first.marker !== "number") {
-    if (startsWithAmount(next.text)) return false
-    if (/^\(.*\)$/.test(next.text)) return true
-    if (!startsLowerCase(next)) return false
-    const namesFood = next.kind === "food" || next.kind === "unmeasured"
-    return first.marker
-      ? isFull || last.text.endsWith(",")
-      : !namesFood && (last.text.endsWith(",") || (isFull && next.kind === "phrase"))
+    return continuesIngredient(lineBreak)
   }
-  if (endsSentence(last.text) || last.text.endsWith(":")) {
-    return (
-      isFull &&
-      (first.marker === "number" || (widthWithNextWord > wrapWidth && next.kind !== "measured"))
-    )
+  if (endsSentence(last.text) || last.text.endsWith(":")) return isFull && next.kind !== "measured"
+  if (first !== last) return isFull || isMidSentence
+  if (first.kind !== "conversation" && isSentenceKind(first.kind)) {
+    return isFull || (isMidSentence && last.width >= MIN_WRAP_WIDTH)
   }
-  if (first !== last || SENTENCE_KINDS.includes(first.kind)) return isFull || changesCase
-  return isFull && (changesCase || SENTENCE_KINDS.includes(next.kind) || endsSentence(next.text))
+  return isFull && (isMidSentence || isSentenceKind(next.kind) || endsSentence(next.text))
 }
 
 function joinLines(lines: TextLine[]): TextLine {
@@ -99,11 +103,13 @@ function joinLines(lines: TextLine[]): TextLine {
 /** Undoes the hard wraps of e-mails, PDF files and printed columns. */
 export function joinWrappedLines(lines: TextLine[]): TextLine[] {
   const wrapWidth = estimateWrapWidth(lines)
-  const items: TextLine[][] = []
-  lines.forEach((line, index) => {
-    const item = items.at(-1)
-    if (item && isContinuation(item[0], lines[index - 1], line, wrapWidth)) item.push(line)
-    else items.push([line])
+  const items = lines.slice(0, 1).map((line) => [line])
+  lines.slice(1).forEach((next, lastIndex) => {
+    const item = items[items.length - 1]
+    const last = lines[lastIndex]
+    const isFull = reachesWrapWidth(last, next, wrapWidth)
+    if (isContinuation({ first: item[0], last, next, isFull })) item.push(next)
+    else items.push([next])
   })
   return items.map(joinLines)
 }

@@ -1,13 +1,18 @@
 import type { Draft } from "../../recipe/draft"
 import { assignRoles, type AssignedLine } from "./assignRoles"
-import { buildIngredients, buildNotes, buildSteps, splitSingleStep } from "./buildSections"
+import { buildIngredients, buildNotes, formatLines, splitSingleStep } from "./buildSections"
 import { findSourceLink } from "./findSourceLink"
 import { holdsRecipe } from "./holdsRecipe"
 import { joinWrappedLines } from "./joinWrappedLines"
 import { parseDetails, type Details } from "./parseDetails"
 import type { SectionKind } from "./sectionLabels"
 import { parseTextLines, type TextLine } from "./textLines"
-import { findMentionedTitle, formatTitle, splitTitleDetails } from "./title"
+import {
+  findMentionedTitle,
+  formatTitle,
+  reclassifyNumberedTitle,
+  splitTitleDetails,
+} from "./title"
 
 interface RecipeParts extends Record<SectionKind, TextLine[]> {
   title?: string
@@ -44,10 +49,12 @@ function groupLines(lines: AssignedLine[]): RecipeParts {
  * and `title` is empty when the text has none. Returns undefined when `text` holds no recipe.
  */
 export function readText(text: string): Draft | undefined {
-  const lines = joinWrappedLines(parseTextLines(text)).flatMap(splitTitleDetails)
+  const lines = reclassifyNumberedTitle(joinWrappedLines(parseTextLines(text))).flatMap(
+    splitTitleDetails,
+  )
   const parts = groupLines(splitSingleStep(assignRoles(lines)))
   const ingredients = buildIngredients(parts.ingredients)
-  const steps = buildSteps(parts.steps)
+  const steps = formatLines(parts.steps)
   if (!holdsRecipe({ ingredients, steps }, lines)) return undefined
 
   const sourceLink = findSourceLink(parts.notes)

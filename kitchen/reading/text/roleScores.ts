@@ -1,6 +1,9 @@
 import { endsSentence } from "../cleanLines"
+import { isTitleCase } from "./letterCase"
 import { getSectionKind, type SectionKind } from "./sectionLabels"
-import type { TextLine } from "./textLines"
+import { isStyledSubheading } from "./subheadings"
+import { isGreeting } from "./surroundings"
+import { isSentenceKind, type TextLine } from "./textLines"
 
 /** The parts of a pasted recipe, in their usual order. */
 export const ROLES = ["preamble", "title", "introduction", "ingredients", "steps", "notes"] as const
@@ -9,6 +12,7 @@ export type Role = (typeof ROLES)[number]
 export interface LineContext {
   line: TextLine
   previous?: TextLine
+  next?: TextLine
   /** The kind of the nearest section label above the line. */
   section?: SectionKind
   followsLabel: boolean
@@ -31,8 +35,8 @@ const KIND_SCORES: Record<TextLine["kind"], { title: number; ingredients: number
     cookingProse: { title: -1, ingredients: -2, steps: 1 },
     prose: { title: -1.5, ingredients: -2.5, steps: -0.3 },
     conversation: { title: -4, ingredients: -3, steps: -1.5 },
-    aside: { title: -9, ingredients: -1, steps: -1 },
-    detail: { title: -9, ingredients: -0.5, steps: 0 },
+    aside: { title: -9, ingredients: -2, steps: -1 },
+    detail: { title: -9, ingredients: -1.5, steps: 0 },
     label: { title: -9, ingredients: -9, steps: -9 },
   }
 
@@ -49,34 +53,41 @@ const TRANSITION_COSTS: Record<Role, Partial<Record<Role, number>>> = {
 const MAX_TITLE_WORD_COUNT = 16
 const LABEL_BONUS = 8
 
-function isTitleCase(words: string[]): boolean {
-  return words.every((word, index) => (index > 0 && word.length < 5) || !/^\p{Ll}/u.test(word))
-}
-
-function scoreTitle({ line, previous, section }: LineContext): number {
-  const words = line.text.split(" ", MAX_TITLE_WORD_COUNT + 1)
-  if (section || words.length > MAX_TITLE_WORD_COUNT || /^for the /i.test(line.text))
-    return -Infinity
+function scoreTitle({ line, previous, next, section }: LineContext): number {
+  const wordCount = line.text.split(" ", MAX_TITLE_WORD_COUNT + 1).length
+  if (section || wordCount > MAX_TITLE_WORD_COUNT || /^for the /i.test(line.text)) return -Infinity
   let score = KIND_SCORES[line.kind].title
   if (!previous) score += 1.5
-  if (line.startsParagraph) score += 0.5
-  if (isTitleCase(words)) score += 0.5
+  if (line.startsParagraph) score += next?.startsParagraph ? 1.25 : 0.5
+  if (isTitleCase(line.text)) score += 0.5
   if (line.marker) score += line.marker === "emphasis" ? 3 : -4
-  if (/[.,?]$/.test(line.text)) score -= words.length > 5 || line.kind === "instruction" ? 3 : 1
+  if (next?.kind === "detail" || /^(?:recipe )?by /i.test(next?.text ?? "")) score += 2
+  if (/[.,?]$/.test(line.text)) score -= wordCount > 5 || line.kind === "instruction" ? 4 : 1
   return score
 }
 
-function scoreIngredient({ line, section, nextSection }: LineContext): number {
+/** True for a short line that is set apart from the list above it and leads into a step. */
+function introducesSteps({ line, previous, next }: LineContext): boolean {
+  if (!previous || line.marker || next?.kind !== "instruction") return false
+  if (previous.marker === "bullet") return line.kind === "phrase" || line.kind === "food"
+  return line.kind === "phrase" && line.startsParagraph && !previous.startsParagraph
+}
+
+function scoreIngredient(context: LineContext): number {
+  const { line, section, nextSection } = context
   let score = KIND_SCORES[line.kind].ingredients
+  if (line.kind === "instruction" && endsSentence(line.text)) score -= 1.5
+  if (introducesSteps(context)) score -= 2
   if (line.marker === "bullet") score += 1
   if (section === "ingredients") score += nextSection === "steps" ? 2 : 0.5
   return score
 }
 
 function scoreStep({ line, section, nextSection, isEnglish }: LineContext): number {
-  let score = KIND_SCORES[!isEnglish && line.kind === "prose" ? "cookingProse" : line.kind].steps
+  const isForeignSentence = !isEnglish && isSentenceKind(line.kind) && !isGreeting(line.text)
+  let score = KIND_SCORES[isForeignSentence ? "instruction" : line.kind].steps
   // "Roast Chicken" and "Mix for dusting" are imperatives only in form.
-  if (line.kind === "instruction" && !endsSentence(line.text)) score -= 1
+  if (isForeignSentence || (line.kind === "instruction" && !endsSentence(line.text))) score -= 1.25
   if (getSectionKind(line.text.split(":", 1)[0]) === "notes") score = -0.5
   if (line.marker === "number") score += 3
   if (line.marker === "bullet") score += 1
@@ -100,12 +111,17 @@ export function scoreRole(context: LineContext, role: Role): number {
 /** Scores a line having `role` when the line before it has `previousRole`. */
 export function scoreTransition(context: LineContext, previousRole: Role, role: Role): number {
   if (role === previousRole) return role === "title" ? -Infinity : 0
-  const { line, previous, followsLabel } = context
+  const { line, previous, section, followsLabel } = context
   let cost = TRANSITION_COSTS[previousRole][role]
   if (cost === undefined) return -Infinity
   if (followsLabel || line.kind === "label") return 0
   if (!previous || previousRole === "title" || role === "title") return -cost
-  if (previous.kind === "heading" || previous.marker === "emphasis") cost += 2
-  if (!line.startsParagraph && line.marker === previous.marker) cost += line.marker ? 4 : 1.5
+  if (isStyledSubheading(previous, line)) cost += 2
+  // A list under the steps label repeats ingredients, unless it is headed as a new component.
+  if (section === "steps" && role === "ingredients" && !/^for /i.test(line.text))
+    cost += 2 * LABEL_BONUS
+  const continuesBlock =
+    !line.startsParagraph && line.kind !== "heading" && line.marker === previous.marker
+  if (continuesBlock) cost += line.marker ? 4 : 1.5
   return -cost
 }

@@ -6,6 +6,8 @@ export interface SectionLabel {
   kind: SectionKind
   /** The rest of the label: "for the sauce", "serves 4". Empty for a plain label. */
   qualifier: string
+  /** True for "How to make scones", which above the ingredients is a title. */
+  namesDish?: boolean
 }
 
 const MAX_LABEL_LENGTH = 70
@@ -16,7 +18,7 @@ const LABELS: Record<SectionKind, string[]> = {
     "(?:list of )?ingredients?(?: list| needed| used| required| checklist)?|ingr|shopping list",
     "(?:here's )?(?:what |things |all )?you(?:'ll| will)? need",
     "zutaten(?:liste)?|ingredientes|ingredienti|ingredienten|ingredienser|ingrediente|ingredience",
-    "benodigdheden|skladniki|ainekset|hozzavalok|suroviny|malzemeler",
+    "benodigdheden|skladniki|ainekset|hozzavalok|suroviny|malzemeler|材料|用料",
   ],
   steps: [
     "(?:cooking |baking |preparation |step[ -]by[ -]step )?(?:directions?|instructions?|method|steps)",
@@ -25,12 +27,14 @@ const LABELS: Record<SectionKind, string[]> = {
     "zubereitung|anleitung|etapes|preparacion|elaboracion|instrucciones|pasos|preparacao",
     "preparazione|procedimento|istruzioni|modo de (?:preparo|preparacao|preparacion|fazer)",
     "bereiding(?:swijze)?|werkwijze|fremgangsma[dt]e|gor sa har|instruktioner|ohje",
-    "przygotowanie|sposob przygotowania|postup|elkeszites|yapilisi",
+    "przygotowanie|sposob przygotowania|postup|elkeszites|yapilisi|做法|作り方",
   ],
   notes: [
     "(?:cook'?s |chef'?s |baker'?s |top |pro |my )?(?:notes?|tips?|hints?)(?: (?:and )?(?:notes|tips|tricks|variations))?",
-    "variations?|substitutions?|storage|serving suggestions?|(?:special )?equipment|nb",
+    "variations?|substitutions?|storage|(?:special )?equipment|nb",
     "nutrition(?:al)?(?: facts| info| information)?(?: per serving)?",
+    "(?:my )?(?:gear|links|socials)|chapters|timestamps|comments|reviews|(?:related|more) recipes",
+    "you (?:may|might) also like",
     "tipps?|hinweise?|notizen|anmerkungen|astuces?|conseils?|remarques?|notas?|consejos?",
     "consigli|dicas?|opmerkingen|uwagi",
   ],
@@ -41,6 +45,7 @@ const LABEL_PATTERNS = (Object.keys(LABELS) as SectionKind[]).map((kind) => ({
   pattern: new RegExp(`^(?:the |recipe )?(?:${LABELS[kind].join("|")})$`),
 }))
 const QUALIFIER_START_PATTERN = / ?\(| [–—-] | (?=(?:for|für|pour|para|per|voor|för|til) )/i
+const DISH_LABEL_PATTERN = /^how to (?:make|cook|bake|prepare) [^.:]+:?$/i
 
 function matchLabel(text: string): SectionKind | undefined {
   if (/\p{N}/u.test(text)) return undefined
@@ -51,6 +56,7 @@ function matchLabel(text: string): SectionKind | undefined {
 /** Parses a line that labels a section: "METHOD", "Notes:", "Ingredients (serves 4)". */
 export function parseSectionLabel(line: string): SectionLabel | undefined {
   if (line.length > MAX_LABEL_LENGTH) return undefined
+  if (DISH_LABEL_PATTERN.test(line)) return { kind: "steps", qualifier: "", namesDish: true }
   const qualifierIndex = line.search(QUALIFIER_START_PATTERN)
   const kind = matchLabel(qualifierIndex < 0 ? line : line.slice(0, qualifierIndex))
   if (!kind) return undefined

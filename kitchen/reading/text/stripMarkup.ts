@@ -8,7 +8,7 @@ const CHAT_PREFIX_PATTERN = new RegExp(
 )
 
 const MARKDOWN_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
-  [/^(?:[ :|=_*~–—─━═-]{3,}|```\w*)$/, ""], // Rules, table separators and code fences.
+  [/^(?:[ :|=_*~–—─━═-]{2,}|```\w*)$/, ""], // Rules, table separators and code fences.
   [/!\[[^[\]]*\]\([^()]*\)/g, ""],
   [/^([^[\]]{0,20}:)? ?\[([^[\]]+)\]\((http[^()]*)\)$/, "$1 $2 $3"],
   [/\[([^[\]]+)\]\([^()]*\)/g, "$1"],

@@ -11,7 +11,7 @@ const GENERATED_PATTERN = combinePatterns([
   /^(?:date|sent): .{0,40}\d:\d\d.{0,20}$/,
   /^<?(?:media|image|video|sticker) omitted>?$/,
   /^(?:(?:jump to|print|pin|save|rate|share|email)(?: this)?(?: recipe| video| it)?[ |·•-]{0,3}){1,6}$/,
-  /^(?:advertisement|skip to (?:main )?content|add (?:all )?to (?:shopping )?list)$/,
+  /^(?:page \d+ of \d+|advertisement|skip to (?:main )?content|add (?:all )?to (?:shopping )?list)$/,
   /^(?:cook mode|(?:cook mode ?)?(?:prevent your screen from going dark|\(?keep screen awake\)?))$/,
   /^(?:scale ?)?(?:(?:\d|1\/2|½)x ?){2,4}$|^(?:(?:us customary|metric)[ /–-]{0,3}){2}$/,
 ])
@@ -39,7 +39,7 @@ const GREETING_PATTERN = combinePatterns([
   /^love \S+(?: and \S+)?$| x{1,9}$/,
 ])
 
-const LINK_PATTERN = /\b(?:https?:\/\/|www\.)[^\s<>"]+/gi
+export const LINK_PATTERN = /\b(?:https?:\/\/|www\.)[^\s<>"]*[^\s<>".,;:!?)]/i
 const MAX_LINK_CAPTION_LENGTH = 80
 
 /** True for a line that software wrote and that says nothing: "Sent from my phone", "Print". */

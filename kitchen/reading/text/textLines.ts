@@ -27,7 +27,10 @@ type SourceLine = MarkedText & { width: number; precedingBlankCount: number }
 const EMOJI_BULLET_PATTERN =
   /^(?![©®™])(?:[\p{Extended_Pictographic}\p{Emoji_Modifier}][\ufe0f\u200d ]{0,2}){1,8}/u
 const BARE_AMOUNT_PATTERN = new RegExp(`^${NUMBER_SOURCE}(?: ?(\\p{L}+)\\.?)?$`, "u")
-const STEP_KINDS: LineKind[] = ["instruction", "cookingProse", "prose", "conversation"]
+
+export function isSentenceKind(kind: TextLine["kind"]): boolean {
+  return ["instruction", "cookingProse", "prose", "conversation"].includes(kind)
+}
 
 function parseMarker(line: string): MarkedText {
   if (/^#{1,6} |^#{2,6}\p{L}/u.test(line)) {
@@ -84,7 +87,7 @@ function mergeFragment(fragment: MarkedText, next: MarkedText): MarkedText | und
   const amount = BARE_AMOUNT_PATTERN.exec(fragment.text)
   if (!amount || (amount[1] && !findUnit(amount[1]))) return undefined
   if (next.marker || startsWithAmount(next.text) || parseSectionLabel(next.text)) return undefined
-  if (!STEP_KINDS.includes(classifyLine(next.text))) return merged
+  if (!isSentenceKind(classifyLine(next.text))) return merged
   return /^\d{1,2}$/.test(fragment.text) ? { text: next.text, marker: "number" } : undefined
 }
 

@@ -1,9 +1,8 @@
-import type { TextLine } from "./textLines"
-import { getLineKind } from "./textLines"
+import { parseLine } from "../../amounts/parseLine"
+import { capitalizeText, isTitleCase, isUpperCase, toTitleCase } from "./letterCase"
+import { getLineKind, type TextLine } from "./textLines"
 
 const MAX_TITLE_LINE_LENGTH = 200
-const MINOR_WORD_PATTERN =
-  /^(?:a|an|and|at|au|de|del|di|du|en|et|for|in|la|of|on|or|the|to|with|à|al|alla|con|mit|und)$/
 const TITLE_LABEL_PATTERN = /^(?:title|recipe(?: name| title)?) ?: ?|^recipe for /i
 const DECORATION_PATTERN = /^[=*~_ -]+|[=*~_ :.\ufe0f\u200d\p{Emoji_Presentation}❤♥-]+$/gu
 const SUBJECT_PATTERN = /^subject ?: ?(?:(?:fwd?|re|aw|wg|tr) ?: ?)*(.*)$/i
@@ -12,23 +11,21 @@ const MENTION_PATTERNS = [
   /\bhere(?:['’]s| is) (?:my|the|our|that) ([^.,:;!?()]{3,50}?) recipe\b/i,
 ]
 
-function capitalize(text: string): string {
-  return text.replace(/\p{L}/u, (letter) => letter.toUpperCase())
-}
-
-function toTitleCase(text: string): string {
-  return text
-    .toLowerCase()
-    .replace(/[^ /-]+/g, (word, offset: number) =>
-      offset > 0 && MINOR_WORD_PATTERN.test(word) ? word : capitalize(word),
-    )
-}
-
 /** Removes the label and decoration of a title line. An all-capitals title becomes title case. */
 export function formatTitle(line: string): string {
   if (line.length > MAX_TITLE_LINE_LENGTH) return line
   const title = line.replace(TITLE_LABEL_PATTERN, "").replace(DECORATION_PATTERN, "")
-  return /\p{Ll}/u.test(title.replace(/ß/g, "")) ? title : toTitleCase(title)
+  return isUpperCase(title) ? toTitleCase(title) : title
+}
+
+/** A first line such as "3 Bean Salad" is a name: its number counts no plural and has no unit. */
+export function reclassifyNumberedTitle(lines: TextLine[]): TextLine[] {
+  const text = lines.at(0)?.text ?? ""
+  const isName =
+    /^(?:[2-9]|\d\d)[ -]\p{L}+ [^,]*[^s,]$/iu.test(text) &&
+    isTitleCase(text) &&
+    !parseLine(text).unit
+  return isName ? [{ ...lines[0], kind: "food" }, ...lines.slice(1)] : lines
 }
 
 /** Splits "Pancakes (serves 4)" into a title line and a detail line. Other lines are unchanged. */
@@ -49,7 +46,7 @@ export function splitTitleDetails(line: TextLine): TextLine[] {
 export function findMentionedTitle(lines: string[]): string {
   for (const pattern of [...MENTION_PATTERNS, SUBJECT_PATTERN]) {
     const name = lines.map((line) => pattern.exec(line)?.[1]).find(Boolean)
-    if (name) return capitalize(formatTitle(name))
+    if (name) return capitalizeText(formatTitle(name))
   }
   return ""
 }

@@ -55,7 +55,7 @@ export const FOOD_WORDS = toWordSet(`almond apple avocado bacon banana basil bea
 export const KITCHEN_WORDS = toWordSet(`airtight baked baking batter blender boiling bowl browned
   cooked cooker cooking crisp crispy degree dough filling freezer fridge golden heat ingredient lid
   liquid minute mixer mixture oven pan pot refrigerator saucepan served serving skillet tender texture
-  thick tin tray`)
+  thick tin tray finger hand fork knife leftover temperature`)
 
 /** Lists the words of `text`, folded by `foldText`. */
 export function listWords(text: string): string[] {

@@ -1,12 +1,19 @@
 import { isHeading } from "../../recipe/sections"
 import { stripBullet } from "../cleanLines"
-import { classifyLine, isIngredientLike } from "../text/classifyLine"
-import { isDetailLabel, parseDetails } from "../text/parseDetails"
+import { classifyLine, isIngredientLike, startsWithAmount } from "../text/classifyLine"
 import { countItems } from "./countItems"
-import { EMPHASIS_LEVEL, type PageLine, formatLine, isListItem, isProse } from "./pageLines"
+import {
+  EMPHASIS_LEVEL,
+  type PageLine,
+  formatLine,
+  isDetail,
+  isHeadingTag,
+  isListItem,
+  isProse,
+} from "./pageLines"
 
 const MIN_AMOUNT_SHARE = 0.3
-const MIN_UNLABELED_MEASURE_COUNT = 3
+const MIN_UNLABELED_SCORE = 6
 const LABEL_WEIGHT = 3
 // A later list replaces an earlier one only when clearly better: pages repeat and vary recipes.
 const REPLACEMENT_RATIO = 1.3
@@ -30,14 +37,6 @@ function isMarked(line: PageLine): boolean {
   return line.markedKind === "ingredients"
 }
 
-function isHeadingTag({ headingLevel = EMPHASIS_LEVEL }: PageLine): boolean {
-  return headingLevel < EMPHASIS_LEVEL
-}
-
-function isDetail({ text }: PageLine): boolean {
-  return isDetailLabel(text) || parseDetails(text) !== undefined
-}
-
 function hasAmount(line: PageLine): boolean {
   if ((line.isControl || isHeadingTag(line)) && !isMarked(line)) return false
   return !line.labelKind && isIngredientLike(line.text) && !isDetail(line)
@@ -58,7 +57,9 @@ function endsSegment(
     isHeading(formatLine(line)) &&
     nextLine?.block.tagName === lastAmountLine.block.tagName &&
     isMarked(nextLine) === isMarked(lastAmountLine) &&
-    (hasAmount(nextLine) || /^(?:for|to) /i.test(line.text))
+    (hasAmount(nextLine) ||
+      (startsWithAmount(nextLine.text) && !isProse(nextLine)) ||
+      /^(?:for|to) /i.test(line.text))
   if (startsSubsection) return false
   if (isMarked(line) || isMarked(lastAmountLine)) return isMarked(line) !== isMarked(lastAmountLine)
   if (isHeadingTag(line)) return (line.headingLevel ?? 0) <= (label?.headingLevel ?? EMPHASIS_LEVEL)
@@ -113,7 +114,7 @@ function scoreSegment({ label, amountLines }: Segment): number {
   const score = amountLines.length + measureCount
   if (label || amountLines.some(isMarked))
     return amountLines.length > 1 || measureCount > 0 ? score * LABEL_WEIGHT : 0
-  return measureCount >= MIN_UNLABELED_MEASURE_COUNT ? score : 0
+  return measureCount > 1 && score >= MIN_UNLABELED_SCORE ? score : 0
 }
 
 function readSegment(segment: Segment): IngredientList | undefined {

@@ -1,6 +1,7 @@
 import { findElement, findElements } from "../html/findElements"
 import type { HtmlElement } from "../html/parseHtml"
-import { joinIngredientRows } from "./joinIngredientRows"
+import { startsWithAmount } from "../text/classifyLine"
+import { MAX_ROW_LINE_COUNT, joinIngredientRows } from "./joinIngredientRows"
 import { formatLine, listPageLines } from "./pageLines"
 import { type SchemaNode, normalizeTerm } from "./schemaValues"
 
@@ -25,7 +26,11 @@ function readPropertyValue(element: HtmlElement, name: string): unknown {
   const attributeValue = content || datetime || (/image|url/.test(name) && (src || href))
   if (attributeValue) return attributeValue
   const lines = joinIngredientRows(listPageLines(element))
-  const isList = lines.length > 1 && /ingredient|instructions|text/.test(name)
+  // An ingredient property holds either the whole list or one ingredient, which may span lines.
+  const isList = name.includes("ingredient")
+    ? lines.length > MAX_ROW_LINE_COUNT ||
+      lines.filter(({ text }) => startsWithAmount(text)).length > 1
+    : lines.length > 1 && /instructions|text|item|step/.test(name)
   return isList ? lines.map(formatLine) : lines.map(({ text }) => text).join(" ")
 }
 

@@ -6,7 +6,7 @@ import { isDetailLabel } from "../text/parseDetails"
 import { countItems } from "./countItems"
 import type { PageLine } from "./pageLines"
 
-const MAX_ROW_LINE_COUNT = 4
+export const MAX_ROW_LINE_COUNT = 4
 const MIN_GRID_ROW_COUNT = 3
 const ROW_TAGS = new Set(["li", "tr"])
 const LEADING_NUMBER_PATTERN = /^\p{N}[\p{N}\s.,/⁄–-]*/u
@@ -55,15 +55,12 @@ function groupIntoRows(lines: PageLine[]): Row[] {
 }
 
 function canBeIngredient({ lines }: Row): boolean {
-  return (
-    lines.length > 1 &&
-    lines.every(
-      ({ text, labelKind, markedKind }) =>
-        !labelKind &&
-        !isDetailLabel(text) &&
-        !text.endsWith(":") &&
-        (markedKind === "ingredients" || (!markedKind && !endsSentence(text) && text.length < 60)),
-    )
+  return lines.every(
+    ({ text, labelKind, markedKind }) =>
+      !labelKind &&
+      !isDetailLabel(text) &&
+      !text.endsWith(":") &&
+      (markedKind === "ingredients" || (!markedKind && !endsSentence(text) && text.length < 60)),
   )
 }
 
@@ -92,14 +89,18 @@ function joinRow({ element, lines }: Row): PageLine {
 export function joinIngredientRows(lines: PageLine[]): PageLine[] {
   const rows = groupIntoRows(lines)
   const gridRowCounts = countItems(
-    rows.filter((row) => canBeIngredient(row) && row.lines.some(startsWithNumber)).map(getGridKey),
+    rows
+      .filter(
+        (row) => row.lines.length > 1 && row.lines.some(startsWithNumber) && canBeIngredient(row),
+      )
+      .map(getGridKey),
   )
   return rows.flatMap((row) => {
+    const isGridRow = (gridRowCounts.get(getGridKey(row)) ?? 0) >= MIN_GRID_ROW_COUNT
     const isOneIngredient =
-      canBeIngredient(row) &&
-      (ROW_TAGS.has(row.element.tagName) ||
-        row.lines.some(isAmountOnly) ||
-        (gridRowCounts.get(getGridKey(row)) ?? 0) >= MIN_GRID_ROW_COUNT)
-    return isOneIngredient ? [joinRow(row)] : row.lines
+      row.lines.length === 1
+        ? isGridRow && !row.lines[0].headingLevel
+        : isGridRow || ROW_TAGS.has(row.element.tagName) || row.lines.some(isAmountOnly)
+    return isOneIngredient && canBeIngredient(row) ? [joinRow(row)] : row.lines
   })
 }

@@ -18,17 +18,25 @@ function containsText(lines: string[], otherLines: string[], minCoverage: number
   return measureCoverage(listWords(otherLines.join(" ")), words) >= minCoverage
 }
 
-function chooseIngredients(primary: string[], fallback: string[]): string[] {
+function measureLengthRatio(lines: string[], otherLines: string[]): number {
+  return lines.join(" ").length / otherLines.join(" ").length
+}
+
+function chooseIngredients({ ingredients: primary, steps }: Draft, fallback: string[]): string[] {
   if (primary.length === 0) return fallback
   const addsAmounts = !hasAmounts(primary) && hasAmounts(fallback)
-  const isUnsplit = primary.length === 1
-  return (addsAmounts || isUnsplit) && containsText(fallback, primary, 0.7) ? fallback : primary
+  if (addsAmounts && containsText(fallback, primary, 0.7)) return fallback
+  const isSameList =
+    containsText(fallback, primary, 0.95) && measureLengthRatio(fallback, primary) < 1.5
+  const isUnsplit = fallback.length > primary.length * 1.5
+  // Data with no method is written for search engines alone, and the displayed list is the true one.
+  return isSameList && (isUnsplit || steps.length === 0) ? fallback : primary
 }
 
 function chooseSteps(primary: string[], fallback: string[]): string[] {
   if (primary.length === 0) return fallback
   if (primary.length > MAX_SUMMARY_STEP_COUNT || fallback.length <= primary.length) return primary
-  const lengthRatio = fallback.join(" ").length / primary.join(" ").length
+  const lengthRatio = measureLengthRatio(fallback, primary)
   const isSameMethod = containsText(fallback, primary, 0.9)
   const isOneParagraph = primary.length === 1
   const isTruncated =
@@ -37,12 +45,18 @@ function chooseSteps(primary: string[], fallback: string[]): string[] {
   return isTruncated || isUnsplit ? fallback : primary
 }
 
-/** True where `mergeDrafts` would keep the draft's title, ingredients and steps in every case. */
-export function isCompleteDraft({ title, ingredients, steps }: Draft): boolean {
+/** True where `draft` has no gap that is worth parsing the whole page for. */
+export function isCompleteDraft({
+  title,
+  ingredients,
+  steps,
+  servings,
+  yieldText,
+}: Draft): boolean {
+  const hasIngredientList = ingredients.length > 1 && hasAmounts(ingredients)
   return (
-    title !== "" &&
-    ingredients.length > 1 &&
-    hasAmounts(ingredients) &&
+    Boolean(title && (servings || yieldText)) &&
+    hasIngredientList &&
     steps.length > MAX_SUMMARY_STEP_COUNT
   )
 }
@@ -55,7 +69,7 @@ export function mergeDrafts(primary: Draft | undefined, fallback: Draft): Draft 
     primary.prepMin || primary.cookMin || primary.totalMin ? primary : fallback
   return {
     title: primary.title || fallback.title,
-    ingredients: chooseIngredients(primary.ingredients, fallback.ingredients),
+    ingredients: chooseIngredients(primary, fallback.ingredients),
     steps: chooseSteps(primary.steps, fallback.steps),
     notes: primary.notes ?? fallback.notes,
     imageUrl: primary.imageUrl ?? fallback.imageUrl,

@@ -2,6 +2,7 @@ import { formatHeading, isHeading } from "../../recipe/sections"
 import { endsSentence, stripStepNumber, tidyLine } from "../cleanLines"
 import { extractTextLines, isBlockElement } from "../html/extractText"
 import type { HtmlElement } from "../html/parseHtml"
+import { isDetailLabel, parseDetails } from "../text/parseDetails"
 import { type SectionKind, getSectionKind } from "../text/sectionLabels"
 import { getMarkedKind, isBoilerplate, isEmphasis } from "./classifyElement"
 
@@ -76,6 +77,15 @@ export function listPageLines(root: HtmlElement): PageLine[] {
 
 export function isListItem(line: Pick<PageLine, "block">): boolean {
   return line.block.tagName === "li"
+}
+
+export function isHeadingTag({ headingLevel = EMPHASIS_LEVEL }: PageLine): boolean {
+  return headingLevel < EMPHASIS_LEVEL
+}
+
+/** True for a yield or a time, and for its label. */
+export function isDetail({ text }: PageLine): boolean {
+  return isDetailLabel(text) || parseDetails(text) !== undefined
 }
 
 export function isProse({ text, headingLevel, isControl }: PageLine): boolean {

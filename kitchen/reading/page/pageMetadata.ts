@@ -41,6 +41,17 @@ export function isSameTitle(title: string, otherTitle: string): boolean {
   return coverageSum / 2 > MIN_TITLE_SIMILARITY
 }
 
+/** The page's preview image, or else the first image that is described by `title`. */
+export function findImageUrl(root: HtmlElement, title: string): string | undefined {
+  const previewUrl = findMetaContent(root, "og:image") || findMetaContent(root, "twitter:image")
+  if (previewUrl) return previewUrl
+  const image = findElement(
+    root,
+    ({ tagName, attributes }) => tagName === "img" && isSameTitle(attributes.alt ?? "", title),
+  )
+  return image?.attributes["data-src"] ?? image?.attributes.src
+}
+
 /** Chooses the heading that matches the document's title. `lines` are those above the recipe. */
 export function findPageTitle(root: HtmlElement, lines: PageLine[]): string {
   const documentTitle = readDocumentTitle(root)

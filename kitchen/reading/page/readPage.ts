@@ -2,11 +2,12 @@ import type { Draft } from "../../recipe/draft"
 import { parseHtml } from "../html/parseHtml"
 import { findJsonLd } from "./findJsonLd"
 import { findMicrodata } from "./findMicrodata"
+import { groupIngredients } from "./groupIngredients"
 import { isCompleteDraft, mergeDrafts } from "./mergeDrafts"
 import { isSameTitle, readDocumentTitle } from "./pageMetadata"
 import { readPageLayout } from "./readPageLayout"
 import { readSchemaRecipes } from "./readSchemaRecipes"
-import { completeIngredients, readCardNotes } from "./recipeCard"
+import { readCardIngredients, readCardNotes } from "./recipeCard"
 import { resolveWebUrl } from "./resolveWebUrl"
 
 // A post may give a dish with its sauce and its side. More recipes than this make a listing.
@@ -67,7 +68,7 @@ export function readPage(html: string, url: string): Draft | undefined {
   if (!draft) return undefined
   return {
     ...draft,
-    ingredients: completeIngredients(draft.ingredients, html),
+    ingredients: groupIngredients(draft.ingredients, readCardIngredients(html)),
     notes: readCardNotes(html) ?? draft.notes,
     sourceUrl: pageUrl || draft.sourceUrl,
   }

@@ -6,7 +6,7 @@ import { findIngredientList } from "./findIngredientList"
 import { findMethod } from "./findMethod"
 import { joinIngredientRows } from "./joinIngredientRows"
 import { type PageLine, listPageLines } from "./pageLines"
-import { findMetaContent, findPageTitle } from "./pageMetadata"
+import { findImageUrl, findMetaContent, findPageTitle } from "./pageMetadata"
 import { readSection } from "./readSection"
 import { resolveWebUrl } from "./resolveWebUrl"
 
@@ -29,13 +29,14 @@ export function readPageLayout(root: HtmlElement, url: string): Draft {
   const startIndex = list?.startIndex ?? lines.length
   const endIndex = Math.max(list?.endIndex ?? 0, method?.endIndex ?? 0)
   const notes = lines[endIndex]?.labelKind === "notes" ? readSection(lines, endIndex) : undefined
+  const title = findPageTitle(root, lines.slice(0, startIndex))
   return {
-    title: findPageTitle(root, lines.slice(0, startIndex + 1)),
+    title,
     ingredients: cleanIngredients(list?.ingredients ?? []),
     steps: cleanSteps(method?.texts ?? []),
     notes: notes?.texts.join("\n"),
     ...readDetails(lines.slice(Math.max(startIndex - MAX_DETAIL_DISTANCE, 0), endIndex + 1)),
-    imageUrl: resolveWebUrl(findMetaContent(root, "og:image"), url),
+    imageUrl: resolveWebUrl(findImageUrl(root, title), url),
     sourceUrl: resolveWebUrl(findMetaContent(root, "og:url"), url),
   }
 }

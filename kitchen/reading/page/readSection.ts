@@ -3,7 +3,14 @@ import { endsSentence, stripStepNumber } from "../cleanLines"
 import { listAncestors } from "../html/findElements"
 import type { HtmlElement } from "../html/parseHtml"
 import { classifyLine } from "../text/classifyLine"
-import { EMPHASIS_LEVEL, type PageLine, formatLine, isListItem, isProse } from "./pageLines"
+import {
+  EMPHASIS_LEVEL,
+  type PageLine,
+  formatLine,
+  isDetail,
+  isListItem,
+  isProse,
+} from "./pageLines"
 
 // The most lines of other content, such as an advertisement, before or between two paragraphs.
 const MAX_GAP_LINE_COUNT = 8
@@ -55,6 +62,7 @@ function endsSection(line: PageLine, firstLine: PageLine, opener: PageLine): boo
 function continuesBody(line: PageLine, firstLine: PageLine): boolean {
   if (line.isControl || isTitle(line) || line.markedKind !== firstLine.markedKind) return false
   if (!isListItem(line) && classifyLine(line.text) === "aside") return false
+  if (isDetail(line) && !isInstruction(line)) return false
   if (line.signature === firstLine.signature) return true
   // A method may alternate between paragraphs and lists.
   const [flow, firstFlow] = [line, firstLine].map((item) =>
@@ -62,7 +70,7 @@ function continuesBody(line: PageLine, firstLine: PageLine): boolean {
   )
   if (flow !== firstFlow && line.markedKind !== "steps") return false
   if (isListItem(firstLine)) return isProse(line) && isInstruction(line) && !isNumbered(firstLine)
-  return isProse(line) || isListItem(line)
+  return isProse(line) || isNumbered(line) || isInstruction(line)
 }
 
 /** Reads the lines after `openerIndex` that are laid out like the first paragraph or list item. */

@@ -1,0 +1,39 @@
+import { expect, test } from "vitest"
+import { matchLine } from "./matchLine"
+
+test.each([
+  ["2 aubergines", "eggplant"],
+  ["150 ml double cream", "heavy cream"],
+  ["2 red chillies, deseeded", "red chili"],
+  ["3 tbsp crème fraîche", "creme fraiche"],
+  ["½ cup peanut butter", "peanut butter"],
+  ["1 tin butter beans", "butter bean"],
+  ["2 cups chicken or vegetable stock", "chicken stock"],
+  ["1 cup half & half", "half and half"],
+  ["1 can tuna in olive oil", "tuna"],
+  ["3 garlic cloves", "garlic"],
+  ["4 whole cloves", "clove"],
+  ["1 jalapeño pepper", "jalapeno"],
+  ["1 tsp pepper", "pepper"],
+  ["1 pepper, sliced", "bell pepper"],
+  ["300 g mixed peppers", "bell pepper"],
+  ["½ tsp crushed red pepper", "chili flake"],
+  ["1 cup ricotta cheese", "ricotta"],
+  ["500 g minced beef", "ground beef"],
+  ["2 cups cooked basmati rice", "cooked rice"],
+  ["1 cup rice, cooked", "rice"],
+  ["1 cup chickpeas, soaked overnight", "dried chickpea"],
+  ["1 cup lentils", "lentil"],
+  ["400 g tin green lentils", "cooked lentil"],
+  ["6 chicken thighs, boneless and skinless", "skinless chicken thigh"],
+  ["1 cup low-fat milk", "semi skimmed milk"],
+  ["1 cup milk (or use nonfat)", "milk"],
+  ["Juice of 2 limes", "lime juice"],
+  ["1 orange, zested", "orange zest"],
+])("matches %j to %s", (raw, expectedName) => {
+  expect(matchLine(raw)?.food.names[0]).toBe(expectedName)
+})
+
+test.each(["12 wooden skewers", "", "constructor"])("matches no food to %j", (raw) => {
+  expect(matchLine(raw)).toBeUndefined()
+})

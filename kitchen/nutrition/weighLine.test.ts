@@ -1,0 +1,30 @@
+import { expect, test } from "vitest"
+import { matchLine } from "./matchLine"
+import { weighLine } from "./weighLine"
+
+test.each([
+  ["1 lb carrots", 454],
+  ["2 cups flour", 250],
+  ["2 cups (280 g) flour", 280],
+  ["1 stick butter", 113],
+  ["3 large eggs", 150],
+  ["2-3 onions", 220],
+  ["1 small onion", 77],
+  ["4 cloves garlic", 12],
+  ["1 cup sliced almonds", 92],
+  ["2 (400 g) cans tomatoes", 800],
+  ["2 cans tomatoes (400 g)", 800],
+  ["1 can condensed milk", 397],
+  ["1 x 400 g tin chickpeas", 240],
+  ["4 salmon fillets (150 g)", 600],
+  ["4 carrots (250 g)", 250],
+  ["1 kg whole chicken", 680],
+  ["1 kg boneless pork shoulder", 1000],
+  ["1 kg beef bones", 0],
+])("weighs %j as %d g", (raw, expectedGrams) => {
+  expect(Math.round(weighLine(matchLine(raw)))).toBe(expectedGrams)
+})
+
+test.each(["flour", "3 flour"])("has no weight for %j", (raw) => {
+  expect(weighLine(matchLine(raw))).toBeUndefined()
+})

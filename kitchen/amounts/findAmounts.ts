@@ -29,6 +29,9 @@ const REFERENCE_WORDS = createWordSet(
   "for serves no note notes type tipo size page p step grade number mark in into to",
 )
 const PORTIONED_CUTS = createWordSet("fillets filets steaks chops breasts cutlets thighs")
+/** A bare range after one of these is a size grade: "shrimp (16-20)". */
+const GRADED_FOODS = createWordSet("shrimp shrimps prawns scallops")
+const LENGTH_UNIT_PATTERN = /^(?:in|cm|mm|centim|["”″])/
 const MIN_CUT_GRAMS = 85
 const MAX_TRAILING_COUNT = 24
 const MAX_CLAUSE_TOKEN_COUNT = 8
@@ -115,6 +118,8 @@ function isScalableCount(
   const introductionIndex = skipWords(tokens, count.startIndex - 1, APPROXIMATION_WORDS, -1)
   const introduction = getToken(tokens, introductionIndex).key
   if (REFERENCE_WORDS.has(introduction)) return false
+  const isBareRange = count.maxValue !== undefined && keysBefore.length + keysAfter.length === 0
+  if (isBareRange && GRADED_FOODS.has(getToken(tokens, introductionIndex - 1).key)) return false
   const { key } = tokens[count.startIndex]
   if (ARTICLES.has(key))
     return count.itemSize ? introduction === "or" : !previous && introduction === "of"
@@ -137,11 +142,19 @@ function isScalableCount(
   return !previous && (isTrailing || /^(?:juice|zest|rind)$/.test(introduction))
 }
 
+/** False for a number that starts a line but describes it: "70% chocolate", "20cm cake tin". */
+function isIngredientAmount(tokens: readonly Token[], amount: Amount): boolean {
+  if (!amount.isDimension) return true
+  return (
+    LENGTH_UNIT_PATTERN.test(tokens[amount.endIndex - 1].key) && !isCookwareSize(tokens, amount)
+  )
+}
+
 /** The amount that starts the line, after any bullet or word such as "about". */
 export function findLeadingAmount(tokens: readonly Token[]): Amount | undefined {
   for (let index = 0; index < Math.min(tokens.length, MAX_CLAUSE_TOKEN_COUNT); index++) {
     const amount = readAmount(tokens, index)
-    if (amount) return amount
+    if (amount) return isIngredientAmount(tokens, amount) ? amount : undefined
     const { kind, key } = tokens[index]
     const isPrefix =
       kind === "symbol" || ARTICLES.has(key) || APPROXIMATION_WORDS.has(key) || SIZE_WORDS.has(key)

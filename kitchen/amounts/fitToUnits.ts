@@ -18,6 +18,11 @@ const WEIGHT_TOLERANCE = 0.01
 // Halfway between a sixteenth of a teaspoon, which is a pinch, and an eighth.
 const MAX_PINCH_TEASPOONS = 3 / 32
 
+/** The text before a remainder: "1 lb 2 oz", but "1 cup plus 2 tbsp". */
+export function getRemainderPrefix({ unit }: UnitQuantity): string {
+  return unit?.kind === "weight" ? " " : " plus "
+}
+
 function splitRemainder(value: number, unit: Unit, smallerUnit: Unit): FittedQuantity {
   const whole = Math.floor(value)
   const fractions = unit.id === "cup" ? [1 / 4, 1 / 2, 3 / 4] : []

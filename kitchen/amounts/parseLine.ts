@@ -25,6 +25,7 @@ const BARE_UNIT_IDS = createWordSet(
 )
 const TRAILING_UNIT_PATTERN =
   /^(.*garlic) (cloves?)$|^(.*celery) (sticks?|ribs?)$|^(.+) (sprigs?|stalks?|rashers?)$/i
+const LABEL_PATTERN = /^(?:to|for|optional|garnish(?:es)?|toppings?)\b[a-z ]{0,20}:/i
 const DOZEN = 12
 
 /** Reads a line that has no number: "Pinch of salt", "a few sprigs thyme", "Oil for frying". */
@@ -90,6 +91,6 @@ function parseTokens(tokens: readonly Token[]): ParsedLine {
 /** Reads the first amount and the food's name from an ingredient line. It accepts any text. */
 export function parseLine(raw: string): ParsedLine {
   if (isHeading(raw)) return { name: getHeadingText(raw) }
-  const line = parseTokens(tokenize(raw))
+  const line = parseTokens(tokenize(raw.replace(LABEL_PATTERN, "")))
   return line.name ? line : { ...line, name: raw.trim() }
 }

@@ -18,6 +18,7 @@ export interface Amount extends Measure {
 const VAGUE_WORDS = createWordSet(
   "few little bit couple lot touch tiny good generous light neutral nice",
 )
+const NUMBER_SIGNS = createWordSet("no . #")
 const MAX_EQUIVALENT_COUNT = 3
 // "1-14 oz can" is one can, where "14-16 oz can" is a range of sizes.
 const MIN_SIZE_TO_COUNT_RATIO = 2
@@ -54,6 +55,8 @@ export function readSizedUnit(tokens: readonly Token[], measure: Measure): Measu
 }
 
 export function isContainerSize(tokens: readonly Token[], measure: Measure): boolean {
+  // "1 cup can tomatoes" means canned ones: containers are not sold by the cup or spoon.
+  if (/^(?:cup|tbsp|tsp)$/.test(measure.unit?.id ?? "")) return false
   return isSize(measure) && readSizedUnit(tokens, measure).unit?.kind === "container"
 }
 
@@ -81,9 +84,17 @@ function readBracketedSize(tokens: readonly Token[], count: Measure, bracketInde
     : amount
 }
 
+/** Reads an American can size: "1 No. 2 can", "1 #10 can". */
+function readNumberedCan(tokens: readonly Token[], count: Measure): Amount {
+  const amount = { ...count }
+  attachUnit(tokens, amount, skipWords(tokens, count.endIndex, NUMBER_SIGNS) + 1)
+  return amount
+}
+
 /** Reads the size, and then the unit, that may follow a bare `count`. */
 function readSizedCount(tokens: readonly Token[], count: Measure): Amount {
   const { key } = getToken(tokens, count.endIndex)
+  if (key === "no" || key === "#") return readNumberedCan(tokens, count)
   const hasSign = MULTIPLICATION_SIGNS.has(key)
   const hasSeparator = hasSign || key === "," || DASHES.has(key)
   const sizeIndex = skipWords(tokens, count.endIndex + (hasSeparator ? 1 : 0), SIZE_WORDS)
@@ -112,7 +123,7 @@ function isCountAndSize(tokens: readonly Token[], range: Measure): boolean {
   )
 }
 
-/** True where the number belongs to a name, a price or a ratio: "10-grain", "V8", "$2", "80/20". */
+/** True where the number belongs to a name, price, ratio or list: "10-grain", "$2", "80/20", "1)". */
 function isLabelNumber(tokens: readonly Token[], { startIndex, endIndex, unit }: Measure): boolean {
   const previous = getToken(tokens, startIndex - 1)
   if (previous.kind === "symbol" && "$£€#".includes(previous.key)) return true
@@ -126,6 +137,7 @@ function isLabelNumber(tokens: readonly Token[], { startIndex, endIndex, unit }:
   if (!isAttached(tokens, endIndex)) return false
   const { key } = tokens[endIndex]
   const { kind } = getToken(tokens, endIndex + 1)
+  if (startIndex === 0 && ".)".includes(key)) return kind === "number"
   if (DASHES.has(key)) return kind === "word" && isAttached(tokens, endIndex + 1)
   return /^(?:st|nd|rd|th)$/.test(key) || ("/:".includes(key) && kind === "number")
 }

@@ -30,7 +30,7 @@ const DIMENSION_PATTERN =
 const UNIT_MODIFIERS: ReadonlySet<string> = new Set([
   ...SIZE_WORDS,
   ...createWordSet(
-    "whole full packed firmly loosely lightly tightly very fresh fat plump giant long short tiny bushy us dry",
+    "whole full packed firmly loosely lightly tightly very fresh fat plump giant long short tiny bushy round us dry .",
   ),
 ])
 // In each of these phrases the first word is not the unit that it spells.
@@ -57,12 +57,15 @@ const MIN_OVEN_CELSIUS = 30
 
 /** True for a unit's spelling that is shortened, such as "tbsp", and so has no plural. */
 export function isAbbreviation(key: string): boolean {
-  return !/[aeiou]/.test(key) || /^(?:el|gals?|teasp|.*ozs?)$/.test(key)
+  return !/[aeiou]/.test(key) || /^(?:el|env|gals?|teasp|.*ozs?)$/.test(key)
 }
 
 /** Extends `measure` with the unit at `index`, which may follow words such as "heaped". */
 export function attachUnit(tokens: readonly Token[], measure: Measure, index: number): void {
-  const unitIndex = skipWords(tokens, index, UNIT_MODIFIERS)
+  let unitIndex = skipWords(tokens, index, UNIT_MODIFIERS)
+  // "medium to large cloves"
+  if (unitIndex > index && RANGE_SEPARATORS.has(getToken(tokens, unitIndex).key))
+    unitIndex = skipWords(tokens, unitIndex + 1, UNIT_MODIFIERS)
   const { kind, text, key } = getToken(tokens, unitIndex)
   const unit = kind === "word" ? findUnit(text) : undefined
   if (!unit) return

@@ -32,11 +32,13 @@ const COMMENT_OPENERS =
 /** Participles that are part of a name before its noun, and a comment after it. */
 const NAMING_PARTICIPLES =
   createWordSet(`blended broken combined cracked cut flaked made mixed pitted
-  pounded pressed ripped roasted seasoned skinned split stirred tied toasted`)
+  pounded pressed ripped roasted seasoned skinned split stirred tied`)
 /** Foods that are sold prepared, so the participle stays in the name. */
 const PREPARED_FOOD_PATTERN =
-  /^(?:minced (?:beef|lamb|pork|turkey|chicken|veal|meat)|crushed (?:red|tomatoes|pineapple|chillies|ice)|shredded (?:coconut|suet|wheat))$/
-const COMMENT_ALTERNATIVES = createWordSet("more less to as so use substitute enough just")
+  /^(?:minced (?:beef|lamb|pork|turkey|chicken|veal|meat)|crushed (?:red|tomatoes|pineapple|chillies|ice)|shredded (?:coconut|suet|wheat)|toasted sesame|mashed potato(?:es)?|boiled ham)$/
+const COMMENT_ALTERNATIVES = createWordSet(
+  "more less to as so use substitute enough just bit little take any your similar homemade",
+)
 const NAME_SYMBOLS = "&/%'’\"“”‘®™.#"
 const MAX_NAME_TOKEN_COUNT = 40
 
@@ -64,7 +66,7 @@ function skipToName(tokens: readonly Token[], startIndex: number): number {
     const { kind, key } = tokens[index]
     if (kind === "number") {
       const amount = readAmount(tokens, index)
-      if (!amount || getToken(tokens, amount.endIndex - 1).key === "%") break
+      if (!amount || /^(?:%|year)/.test(tokens[amount.endIndex - 1].key)) break
       index = amount.endIndex
     } else if (kind === "symbol") index = Math.max(index + 1, skipBrackets(tokens, index))
     else if (LEADING_FILLERS.has(key) && !isPreparedFood(tokens, index)) index++
@@ -84,7 +86,8 @@ function endsName(tokens: readonly Token[], index: number): boolean {
       ? !(isAttached(tokens, index) && isAttached(tokens, index + 1))
       : !NAME_SYMBOLS.includes(key)
   }
-  if (key === "or") return COMMENT_ALTERNATIVES.has(getToken(tokens, index + 1).key)
+  if (key === "or")
+    return COMMENT_ALTERNATIVES.has(getToken(tokens, skipWords(tokens, index + 1, ARTICLES)).key)
   if (key === "in" || key === "with" || key === "from")
     return getToken(tokens, skipWords(tokens, index + 1, APPROXIMATION_WORDS)).kind === "number"
   if (CONJUNCTIONS.has(tokens[index - 1].key) && key.endsWith("ed")) return false
@@ -99,6 +102,22 @@ function endsName(tokens: readonly Token[], index: number): boolean {
   )
 }
 
+/** True for brackets that hold only another food, as in "linguine (or spaghetti)". */
+function isBracketedAlternative(innerTokens: readonly Token[]): boolean {
+  return (
+    innerTokens[0]?.key === "or" &&
+    innerTokens.length <= 4 &&
+    !ADJECTIVES.has(innerTokens[innerTokens.length - 1].key) &&
+    innerTokens.every(
+      ({ kind, key }) =>
+        kind === "word" &&
+        !COMMENT_ALTERNATIVES.has(key) &&
+        !COMMENT_OPENERS.has(key) &&
+        !MODIFIERS.has(key),
+    )
+  )
+}
+
 /** The tokens of the food's name, from `startIndex`, without sizes, preparation and comments. */
 export function readName(tokens: readonly Token[], startIndex: number): Token[] {
   const nameTokens: Token[] = []
@@ -109,6 +128,8 @@ export function readName(tokens: readonly Token[], startIndex: number): Token[] 
     const token = tokens[index]
     const bracketsEndIndex = skipBrackets(tokens, index)
     if (bracketsEndIndex > index) {
+      const innerTokens = tokens.slice(index + 1, bracketsEndIndex - 1)
+      if (isBracketedAlternative(innerTokens)) nameTokens.push(...innerTokens)
       index = bracketsEndIndex
       continue
     }
@@ -120,7 +141,7 @@ export function readName(tokens: readonly Token[], startIndex: number): Token[] 
         !ADJECTIVES.has(token.key) &&
         !CONJUNCTIONS.has(token.key) &&
         token.key !== "but"
-    }
+    } else if (nameTokens.at(-1)?.key === ",") nameTokens.pop()
     index++
   }
   while (

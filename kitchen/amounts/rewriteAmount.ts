@@ -1,4 +1,9 @@
-import { type FittedQuantity, fitToUnits, type UnitQuantity } from "./fitToUnits"
+import {
+  type FittedQuantity,
+  fitToUnits,
+  getRemainderPrefix,
+  type UnitQuantity,
+} from "./fitToUnits"
 import { formatQuantity } from "./formatQuantity"
 import { findCountedNouns, inflectWord } from "./inflect"
 import { type Amount, isHyphenated } from "./readAmount"
@@ -56,8 +61,10 @@ function getUnitGap({ line, tokens, amount }: AmountSource, { unit }: UnitQuanti
 function formatUnitAndRemainder(source: AmountSource, quantity: FittedQuantity): string {
   const { remainder } = quantity
   if (!remainder) return formatUnit(source, quantity)
-  const conjunction = remainder.unit?.kind === "weight" ? " " : " plus "
-  return formatUnit(source, quantity) + conjunction + formatInFull(source, remainder)
+
+  return (
+    formatUnit(source, quantity) + getRemainderPrefix(remainder) + formatInFull(source, remainder)
+  )
 }
 
 function formatInFull(source: AmountSource, quantity: FittedQuantity): string {
@@ -107,6 +114,27 @@ function inflectName({ tokens, amount }: AmountSource, isPlural: boolean): LineE
   }))
 }
 
+/** Puts "x" between a count and a size that could be read as one number: "4 ½-lb", "2 500 g", "8-14 oz". */
+function separateCountFromSize({
+  tokens,
+  amount: { itemSize, numberEndIndex },
+}: AmountSource): LineEdit[] {
+  if (!itemSize) return []
+  const isAmbiguous =
+    itemSize.startIndex === numberEndIndex
+      ? itemSize.value < 1 || itemSize.value >= 100
+      : itemSize.startIndex === numberEndIndex + 1 && /^[-–,]$/.test(tokens[numberEndIndex].key)
+  if (!isAmbiguous) return []
+  return [
+    {
+      start: tokens[numberEndIndex - 1].end,
+      end: tokens[itemSize.startIndex].start,
+      text: " x ",
+      isAmount: false,
+    },
+  ]
+}
+
 /** The edits that multiply an amount by `factor` and make its unit or noun agree. */
 export function rewriteAmount(source: AmountSource, factor: number): LineEdit[] {
   const { tokens, amount } = source
@@ -117,10 +145,9 @@ export function rewriteAmount(source: AmountSource, factor: number): LineEdit[] 
     text: formatRangeStart(source, low, high) + formatNumber(source, high),
     isAmount: true,
   }
-  // Without a sign, "4 ½-lb steaks" would read as four and a half pounds.
-  if (amount.itemSize?.startIndex === amount.numberEndIndex && amount.itemSize.value < 1)
-    numberEdit.text += " x"
-  if (!amount.unit) return [numberEdit, ...inflectName(source, high.value > 1)]
+
+  if (!amount.unit)
+    return [numberEdit, ...separateCountFromSize(source), ...inflectName(source, high.value > 1)]
 
   const { end } = tokens[amount.endIndex - 1]
   const unitText = formatUnitAndRemainder(source, high)
@@ -139,5 +166,5 @@ export function rewriteAmount(source: AmountSource, factor: number): LineEdit[] 
   ) {
     edits.push({ start: food.start, end: food.start, text: "of ", isAmount: false })
   }
-  return edits
+  return [...edits, ...separateCountFromSize(source)]
 }

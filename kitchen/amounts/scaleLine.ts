@@ -4,13 +4,15 @@ import { normalizeDecimals } from "./normalizeDecimals"
 import { isContainerSize, readSizedUnit } from "./readAmount"
 import { type AmountSource, type LineEdit, rewriteAmount } from "./rewriteAmount"
 import { tokenize } from "./tokenize"
+import { getUnitSize } from "./units"
 
 export interface LineSegment {
   text: string
   isAmount: boolean
 }
 
-const LENGTH_UNIT_PATTERN = /^(?:in|cm|mm|centim|["”″])/
+// "1 egg per person" holds for any number of servings.
+const PER_SERVING_PATTERN = /^[^,;(]{0,80}\b(?:per|for each) (?:person|serving|portion|head)\b/i
 
 /** Marks an amount without changing it. */
 function markAmount({ line, tokens, amount }: AmountSource): LineEdit[] {
@@ -39,14 +41,9 @@ function scaleAmount(source: AmountSource, factor: number): LineEdit[] {
   const { tokens, amount } = source
   if (factor === 1 || !(amount.value * factor > 0 && Number.isFinite(factor)))
     return markAmount(source)
-  if (amount.isDimension) {
-    const isLength = LENGTH_UNIT_PATTERN.test(tokens[amount.endIndex - 1].key)
-    return isLength && !isCookwareSize(tokens, amount) ? prefixCount(source, factor) : []
-  }
-  if (amount.unit && isCookwareSize(tokens, amount)) return []
-  return isContainerSize(tokens, amount)
-    ? prefixCount(source, factor)
-    : rewriteAmount(source, factor)
+  if (getUnitSize(amount.unit) && isCookwareSize(tokens, amount)) return []
+  const isItemSize = amount.isDimension || isContainerSize(tokens, amount)
+  return isItemSize ? prefixCount(source, factor) : rewriteAmount(source, factor)
 }
 
 function applyEdits(line: string, edits: LineEdit[]): LineSegment[] {
@@ -73,9 +70,10 @@ export function splitScaledLine(raw: string, factor: number): LineSegment[] {
   const tokens = isHeading(line) ? [] : tokenize(line)
   // Of two counts before one noun ("1 large or 2 small onions"), the later one's edit is applied.
   const amounts = findAmounts(tokens).reverse()
+  const lineFactor = amounts.length === 1 && PER_SERVING_PATTERN.test(line) ? 1 : factor
   return applyEdits(
     line,
-    amounts.flatMap((amount) => scaleAmount({ line, tokens, amount }, factor)),
+    amounts.flatMap((amount) => scaleAmount({ line, tokens, amount }, lineFactor)),
   )
 }
 

@@ -61,11 +61,11 @@ const MEASURES: Record<string, MeasureDefinition> = {
 }
 
 // Each entry is a unit's id, then its other spellings after a slash.
-const CONTAINERS = `bag bar block bottle box brick can carton container envelope jar pack package/pkg
+const CONTAINERS = `bag bar block bottle box brick can carton container envelope/env jar loaf pack package/pkg
   packet/pkt pot pouch punnet sachet sleeve tin tub tube`
-const PORTIONS = `ball bulb bunch bundle chunk clove cube dash dessertspoon/dsp/dstspn dollop dozen drizzle
-  drop ear glass glug handful head knob leaf link loaf piece/pc pinch rack rasher rib scoop sheet
-  shot slab slice splash spoonful sprig sprinkle squeeze stalk stem stick strip thumb wedge`
+const PORTIONS = `ball bulb bunch bundle chunk clove cube dash dessertspoon/dsp/dstspn dollop dozen/doz drizzle
+  drop ear glass glug handful head knob leaf link piece/pc pinch rack rasher rib scoop sheet
+  shot slab slice splash spoonful sprig sprinkle square/sq squeeze stalk stem stick strip thumb wedge`
 
 const unitsBySpelling = new Map<string, Unit>()
 

@@ -23,7 +23,7 @@ export const PREPARATION_WORDS = createWordSet(`beaten boiled boned bruised chil
   cooked cooled cored crumbled crushed cubed defrosted deseeded deveined diced drained grated halved
   hulled juiced julienned mashed melted minced packed peeled picked quartered refrigerated rinsed
   scrubbed seeded shaved shelled shredded shucked sieved sifted sliced slivered smashed snipped
-  soaked softened squeezed stemmed strained thawed torn trimmed warmed washed whisked zested`)
+  soaked softened squeezed stemmed strained thawed toasted torn trimmed warmed washed whisked zested`)
 
 export const PREPARATION_ADVERBS = createWordSet(`coarsely diagonally finely firmly freshly lightly
   loosely roughly slightly thickly thinly tightly very well`)
@@ -31,9 +31,9 @@ export const PREPARATION_ADVERBS = createWordSet(`coarsely diagonally finely fir
 /** Adjectives that cannot be a food's whole name, so the name continues after them. */
 export const ADJECTIVES = createWordSet(`black blanched bone-in boneless brown canned coarse cold
   creamy crisp crusty dark dried dry extra fine firm free-range fresh frozen full-fat golden green ground
-  homemade hot lean light low-fat low-sodium lukewarm mild natural neutral nonfat organic pink pitted
-  plain purple raw red ripe roasted rustic salted seedless skin-on skinless skinned smoked smooth soft
-  sour stale store-bought strong sweet sweetened tart tender toasted unbleached uncooked unpeeled
+  homemade hot lean leftover light low-fat low-sodium lukewarm mild natural neutral nonfat organic pink pitted
+  plain purple quick raw red ripe roasted rustic salted seedless skin-on skinless skinned smoked smooth soft
+  sour stale store-bought strong sweet sweetened tart tender unbleached uncooked unpeeled
   unsalted unsweetened warm white whole yellow young`)
 
 export const COOKWARE_WORDS = createWordSet(`pan pans dish dishes skillet casserole ramekin ramekins

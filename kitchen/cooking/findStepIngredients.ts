@@ -1,0 +1,105 @@
+import { createWordSet } from "../amounts/vocabulary"
+import { listContentLines, type SectionLine } from "../recipe/sections"
+import { findMentions, type Mention } from "./findMentions"
+import { FUNCTION_WORDS } from "./foodWords"
+import { indexIngredients } from "./indexIngredients"
+import { listWords } from "./listWords"
+
+const HEADING_FILLERS = createWordSet(
+  "make making prepare ingredient optional all your remaining other",
+)
+/** The part of the recipe that a step announces: "For the icing, …", "To make the crust: …". */
+const INLINE_HEADING_PATTERN =
+  /^(?:meanwhile,? )?(?:for|(?:to )?(?:make|prepare)) the ([^.,:]{1,30})[.,:]|^([^.,:]{1,30}):/i
+const SECTION_REFERENCE_PATTERN =
+  /\bingredients for the ([a-z]{1,20})|\b([a-z]{1,20}) ingredients\b(?! for the)/gi
+const ALL_INGREDIENTS_PATTERN =
+  /\ball (?:of )?(?:the )?ingredients\b(?![^.]{0,40}\b(?:except|but|apart)\b| (?:are|have))/i
+const REMAINING_INGREDIENTS_PATTERN =
+  /\b(?:remaining|rest of the|all(?: the)? other) ingredients\b|\bingredients,? (?:except|apart)/i
+
+function listHeadingWords(heading: string): string[] {
+  return listWords(heading).filter(
+    (word) => word.length > 1 && !FUNCTION_WORDS.has(word) && !HEADING_FILLERS.has(word),
+  )
+}
+
+/** The `lines` under the headings that share the most words with `topic`, if any share one. */
+function selectByHeading(lines: SectionLine[], topic: string | undefined): SectionLine[] {
+  if (!topic) return []
+  const topicWords = new Set(listHeadingWords(topic))
+  const sharedCounts = lines.map(
+    ({ heading = "" }) => listHeadingWords(heading).filter((word) => topicWords.has(word)).length,
+  )
+  const maxSharedCount = Math.max(1, ...sharedCounts)
+  return lines.filter((_, index) => sharedCounts[index] === maxSharedCount)
+}
+
+function getStepTopic({ text, heading }: SectionLine): string | undefined {
+  const match = INLINE_HEADING_PATTERN.exec(text)
+  return match?.[1] ?? match?.[2] ?? heading
+}
+
+/** The `lines` in the step's own part of the recipe, which is all of them where none has a heading. */
+function selectOwnSection(lines: SectionLine[], step: SectionLine): SectionLine[] {
+  return lines.some(({ heading }) => heading) ? selectByHeading(lines, getStepTopic(step)) : lines
+}
+
+/** The lines that a step names as a group: "the sauce ingredients", "all the ingredients". */
+function findReferencedSections(step: SectionLine, lines: SectionLine[]): SectionLine[] {
+  const namedLines = [...step.text.matchAll(SECTION_REFERENCE_PATTERN)].flatMap((match) =>
+    selectByHeading(lines, match[1] ?? match[2]),
+  )
+  if (namedLines.length > 0 || !ALL_INGREDIENTS_PATTERN.test(step.text)) return namedLines
+  return selectOwnSection(lines, step)
+}
+
+/** Narrows an ambiguous mention by the headings, and keeps every candidate where they do not decide. */
+function resolveMention({ candidates }: Mention, step: SectionLine): SectionLine[] {
+  const sectionCandidates =
+    candidates.length > 1 ? selectByHeading(candidates, getStepTopic(step)) : []
+  return sectionCandidates.length > 0 ? sectionCandidates : candidates
+}
+
+/** The lines that no step names, which "the remaining ingredients" or a looser mention must mean. */
+function findImpliedLines(
+  step: SectionLine,
+  mentions: Mention[],
+  unnamedLines: SectionLine[],
+): SectionLine[] {
+  if (REMAINING_INGREDIENTS_PATTERN.test(step.text)) return selectOwnSection(unnamedLines, step)
+  const alternativeIndexes = new Set(
+    mentions.flatMap(({ alternatives }) => alternatives.map(({ index }) => index)),
+  )
+  return unnamedLines.filter(({ index }) => alternativeIndexes.has(index))
+}
+
+/** For each entry of `steps`, the ascending indexes of the `ingredients` lines that it mentions. */
+export function findStepIngredients(
+  ingredients: readonly string[],
+  steps: readonly string[],
+): number[][] {
+  const lines = listContentLines(ingredients)
+  const entriesByKeyword = indexIngredients(lines)
+  const readings = listContentLines(steps).map((step) => {
+    const mentions = findMentions(step.text, entriesByKeyword)
+    const namedLines = [
+      ...mentions.flatMap((mention) => resolveMention(mention, step)),
+      ...findReferencedSections(step, lines),
+    ]
+    return { step, mentions, namedLines }
+  })
+  const namedIndexes = new Set(
+    readings.flatMap(({ namedLines }) => namedLines.map(({ index }) => index)),
+  )
+  const unnamedLines = lines.filter(({ index }) => !namedIndexes.has(index))
+
+  const indexesByStep = steps.map((): number[] => [])
+  for (const { step, mentions, namedLines } of readings) {
+    const stepLines = [...namedLines, ...findImpliedLines(step, mentions, unnamedLines)]
+    indexesByStep[step.index] = [...new Set(stepLines.map(({ index }) => index))].sort(
+      (first, second) => first - second,
+    )
+  }
+  return indexesByStep
+}

@@ -13,7 +13,7 @@ test("gives no name to two foods", () => {
   expect(sharedNames).toEqual([])
 })
 
-test("has every food that another refers to", () => {
+test("refers to other foods by their first name", () => {
   const references = table.foods.flatMap((food) => [food.kindOf, food.madeFrom]).filter(Boolean)
-  expect(references.filter((name) => !findFoodByName(name))).toEqual([])
+  expect(references.filter((name) => findFoodByName(name)?.names[0] !== name)).toEqual([])
 })

@@ -21,7 +21,9 @@ export interface FoodName {
   requiresAll: boolean
 }
 
-const CLAUSE_BOUNDARIES = createTokenSet(", ; : ( ) * you in with for from plus such like to at if")
+const CLAUSE_BOUNDARIES = createTokenSet(
+  ", ; : ( ) * you in on with for from plus such like to at if",
+)
 const CONJUNCTIONS = createTokenSet("or and")
 
 // After another food these name only its form: "garlic cloves", "salmon steak", "ricotta cheese".
@@ -34,11 +36,12 @@ const PRODUCT_HEADS = createTokenSet("butter bread cream flour milk oil salt sug
 
 // Words that can follow a food's name without turning it into another food.
 const NEUTRAL_SUFFIXES = createTokenSet(`
+  breast leg loin shoulder frond shred
   bean blend bone cap chop crown crumble crystal curl cut cutlet fillet flake flesh floret grain
   granule half heart joint kernel meat medallion part pod portion pulp quarter ring roast root round
   sauce segment shaving shell spear strand tail thread tip top powder puree paste
   boneless skinless fresh frozen raw ripe whole plain cold warm hot large medium small fine thin
-  thick beaten torn ground optional room temperature of choice your a an the only about each on
+  thick beaten torn ground optional room temperature of choice your a an the only about each
 `)
 
 function isNeutralSuffix(token: string): boolean {

@@ -1,21 +1,6 @@
 import { type Food, hasTrait } from "../nutrition/food"
-import { findFoodByName, listLineage } from "../nutrition/foodTable"
+import { listLineage } from "../nutrition/foodTable"
 import { type FoodMention, type FoodName, parseFoodName } from "../nutrition/parseFoodName"
-
-export type IngredientStatus = "staple" | "available" | "missing"
-
-// Bounded by the number of distinct ingredient names in the box.
-const foodNamesByText = new Map<string, FoodName>()
-
-/** `parseFoodName`, memoized, because every new chip compares the same names again. */
-export function getFoodName(name: string): FoodName {
-  let foodName = foodNamesByText.get(name)
-  if (!foodName) {
-    foodName = parseFoodName(name)
-    foodNamesByText.set(name, foodName)
-  }
-  return foodName
-}
 
 function getExactFood({ food, isExact }: FoodMention): Food | undefined {
   return isExact ? food : undefined
@@ -26,35 +11,39 @@ function isStaple(mention: FoodMention): boolean {
   return food !== undefined && hasTrait(food, "staple")
 }
 
-/** "Cheese" supplies cheddar and "cheddar" supplies cheese, but cheddar does not supply feta. */
-function suppliesFood(available: Food, required: Food): boolean {
-  const source = listLineage(required).find((food) => food.madeFrom)?.madeFrom
-  const sourceFood = source ? findFoodByName(source) : undefined
-  return (
-    listLineage(required).includes(available) ||
-    listLineage(available).some((food) => food === required || food === sourceFood)
+function isSatisfied(name: FoodName, predicate: (mention: FoodMention) => boolean): boolean {
+  return name.requiresAll ? name.mentions.every(predicate) : name.mentions.some(predicate)
+}
+
+export function isStapleName(name: FoodName): boolean {
+  return isSatisfied(name, isStaple)
+}
+
+/**
+ * Returns a test of whether `pantryItems` supply an ingredient. "Cheese" supplies cheddar,
+ * "cheddar" supplies cheese and "eggs" supply yolks, but cheddar does not supply feta.
+ */
+export function createPantryMatcher(pantryItems: readonly string[]): (name: FoodName) => boolean {
+  const mentions = pantryItems.flatMap((item) => parseFoodName(item).mentions)
+  const unknownMentions = mentions.filter((mention) => !getExactFood(mention))
+  const foods = new Set(mentions.flatMap((mention) => getExactFood(mention) ?? []))
+  const lineageNames = new Set<string | undefined>(
+    [...foods].flatMap(listLineage).map((food) => food.names[0]),
   )
-}
 
-function suppliesMention(available: FoodMention, required: FoodMention): boolean {
-  const availableFood = getExactFood(available)
-  const requiredFood = getExactFood(required)
-  if (availableFood) return requiredFood !== undefined && suppliesFood(availableFood, requiredFood)
-  // A food outside the table is compared by its words.
-  return available.tokens.every((token) => required.tokens.includes(token))
-}
+  function isAvailable(required: FoodMention): boolean {
+    const food = getExactFood(required)
+    const isKnownFoodAvailable =
+      food !== undefined &&
+      (lineageNames.has(food.names[0]) ||
+        listLineage(food).some((kind) => foods.has(kind) || lineageNames.has(kind.madeFrom)))
+    return (
+      isKnownFoodAvailable ||
+      isStaple(required) ||
+      // A food outside the table is compared by its words.
+      unknownMentions.some(({ tokens }) => tokens.every((token) => required.tokens.includes(token)))
+    )
+  }
 
-/** Compares the ingredient `name` with the foods that the user has. */
-export function getIngredientStatus(
-  name: string,
-  availableMentions: readonly FoodMention[],
-): IngredientStatus {
-  const { mentions, requiresAll } = getFoodName(name)
-  const isSatisfied = (predicate: (mention: FoodMention) => boolean): boolean =>
-    requiresAll ? mentions.every(predicate) : mentions.some(predicate)
-  const isAvailable = (mention: FoodMention): boolean =>
-    isStaple(mention) || availableMentions.some((available) => suppliesMention(available, mention))
-
-  if (isSatisfied(isStaple)) return "staple"
-  return isSatisfied(isAvailable) ? "available" : "missing"
+  return (name) => isSatisfied(name, isAvailable)
 }

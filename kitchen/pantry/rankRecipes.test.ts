@@ -1,17 +1,18 @@
 import fc from "fast-check"
 import { expect, test } from "vitest"
 import { createRecipe } from "@/test/builders/recipe"
+import { buildPantryIndex } from "./pantryIndex"
 import { rankRecipes } from "./rankRecipes"
 
 function matchLines(ingredients, pantryItems) {
-  return rankRecipes([createRecipe({ ingredients })], pantryItems)[0]
+  return rankRecipes(buildPantryIndex([createRecipe({ ingredients })]), pantryItems)[0]
 }
 
 function rankTitles(ingredientsByTitle, pantryItems) {
   const recipes = Object.entries(ingredientsByTitle).map(([title, ingredients]) =>
     createRecipe({ title, ingredients }),
   )
-  return rankRecipes(recipes, pantryItems).map((match) => match.recipe.title)
+  return rankRecipes(buildPantryIndex(recipes), pantryItems).map((match) => match.recipe.title)
 }
 
 test("ranks by the available share and hides recipes without a match", () => {

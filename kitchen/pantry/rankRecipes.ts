@@ -1,7 +1,6 @@
-import { getUnambiguousName, parseFoodName } from "../nutrition/parseFoodName"
 import type { IngredientLine, Recipe } from "../recipe/recipe"
-import { isHeading } from "../recipe/sections"
-import { type IngredientStatus, getIngredientStatus } from "./matchIngredient"
+import { createPantryMatcher } from "./matchIngredient"
+import type { IndexedRecipe, PantryIndex } from "./pantryIndex"
 
 /** Headings and staples are in neither count. */
 export interface PantryMatch {
@@ -11,15 +10,16 @@ export interface PantryMatch {
   missingLines: IngredientLine[]
 }
 
-function matchRecipe(recipe: Recipe, getStatus: (name: string) => IngredientStatus): PantryMatch {
+function matchRecipe(
+  { recipe, lineNames }: IndexedRecipe,
+  availabilityById: boolean[],
+): PantryMatch {
   const missingLines: IngredientLine[] = []
   let availableCount = 0
-  for (const line of recipe.ingredients) {
-    if (isHeading(line.raw)) continue
-    const status = getStatus(getUnambiguousName(line))
-    if (status === "available") availableCount++
-    else if (status === "missing") missingLines.push(line)
-  }
+  lineNames.forEach((name, index) => {
+    if (name && availabilityById[name.id]) availableCount++
+    else if (name) missingLines.push(recipe.ingredients[index])
+  })
   return { recipe, availableCount, totalCount: availableCount + missingLines.length, missingLines }
 }
 
@@ -35,25 +35,10 @@ function compareMatches(first: PantryMatch, second: PantryMatch): number {
  * Lists the recipes that use any of `pantryItems`, by the share of their lines that is available.
  * Among equal shares, fewer missing lines come first, then more available ones.
  */
-export function rankRecipes(
-  recipes: readonly Recipe[],
-  pantryItems: readonly string[],
-): PantryMatch[] {
-  const availableMentions = pantryItems.flatMap((item) => parseFoodName(item).mentions)
-  if (availableMentions.length === 0) return []
-
-  const statusesByName = new Map<string, IngredientStatus>()
-  function getStatus(name: string): IngredientStatus {
-    let status = statusesByName.get(name)
-    if (!status) {
-      status = getIngredientStatus(name, availableMentions)
-      statusesByName.set(name, status)
-    }
-    return status
-  }
-
-  return recipes
-    .map((recipe) => matchRecipe(recipe, getStatus))
+export function rankRecipes(index: PantryIndex, pantryItems: readonly string[]): PantryMatch[] {
+  const availabilityById = index.names.map(createPantryMatcher(pantryItems))
+  return index.recipes
+    .map((recipe) => matchRecipe(recipe, availabilityById))
     .filter((match) => match.availableCount > 0)
     .sort(compareMatches)
 }

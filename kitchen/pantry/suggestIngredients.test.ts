@@ -1,8 +1,9 @@
 import { expect, test } from "vitest"
 import { createRecipe } from "@/test/builders/recipe"
+import { buildPantryIndex } from "./pantryIndex"
 import { listBoxIngredients, suggestIngredients } from "./suggestIngredients"
 
-const ingredients = listBoxIngredients([
+const index = buildPantryIndex([
   createRecipe({ ingredients: ["Base:", "1 cup brown sugar", "1 cup plain flour", "1 tsp salt"] }),
   createRecipe({ ingredients: ["100 g Flour", "2 tbsp crème fraîche"] }),
 ])
@@ -15,5 +16,5 @@ test.each([
   ["regardless of accents and case", "CREME", [], 5, ["crème fraîche"]],
   ["nothing that the pantry covers", "", ["sugar", "flour"], 5, ["crème fraîche"]],
 ])("suggests %s", (_, query, pantryItems, limit, expected) => {
-  expect(suggestIngredients(ingredients, query, pantryItems, limit)).toEqual(expected)
+  expect(suggestIngredients(listBoxIngredients(index), query, pantryItems, limit)).toEqual(expected)
 })

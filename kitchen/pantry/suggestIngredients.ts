@@ -1,68 +1,38 @@
-import { getUnambiguousName } from "../nutrition/parseFoodName"
-import type { Recipe } from "../recipe/recipe"
-import { isHeading } from "../recipe/sections"
 import { foldText } from "../text/foldText"
-import { getFoodName, getIngredientStatus } from "./matchIngredient"
-
-/** An ingredient of the user's own recipes, in the shortest wording that they use for it. */
-export interface BoxIngredient {
-  name: string
-  /** The folded `name` after a space, so that a search can be anchored to the start of a word. */
-  searchText: string
-  lineCount: number
-}
+import { createPantryMatcher } from "./matchIngredient"
+import type { IndexedName, PantryIndex } from "./pantryIndex"
 
 const MAX_NAME_LENGTH = 30
 
-function countNames(recipes: readonly Recipe[]): Map<string, number> {
-  const countsByName = new Map<string, number>()
-  for (const line of recipes.flatMap((recipe) => recipe.ingredients)) {
-    if (isHeading(line.raw)) continue
-    const name = getUnambiguousName(line)
-    countsByName.set(name, (countsByName.get(name) ?? 0) + 1)
-  }
-  return countsByName
-}
-
-/** Lists the ingredients of `recipes` other than staples, the most used first. */
-export function listBoxIngredients(recipes: readonly Recipe[]): BoxIngredient[] {
-  const usagesByFood = new Map<string, { name: string; lineCount: number }>()
-  for (const [name, lineCount] of countNames(recipes)) {
-    const { mentions } = getFoodName(name)
-    if (mentions.length !== 1 || name.length > MAX_NAME_LENGTH) continue
-    const [{ food, isExact, tokens }] = mentions
+/** One name for each food of the box, in its shortest wording, the most used first. */
+export function listBoxIngredients(index: PantryIndex): IndexedName[] {
+  const usagesByFood = new Map<string, { name: IndexedName; lineCount: number }>()
+  for (const name of index.names) {
+    if (name.mentions.length !== 1 || name.text.length > MAX_NAME_LENGTH) continue
+    const { food, isExact, tokens } = name.mentions[0]
     const key = food && isExact ? food.names[0] : tokens.join(" ")
     const usage = usagesByFood.get(key) ?? { name, lineCount: 0 }
     usagesByFood.set(key, {
-      name: name.length < usage.name.length ? name : usage.name,
-      lineCount: usage.lineCount + lineCount,
+      name: name.text.length < usage.name.text.length ? name : usage.name,
+      lineCount: usage.lineCount + name.lineCount,
     })
   }
   return [...usagesByFood.values()]
-    .filter(({ name }) => getIngredientStatus(name, []) !== "staple")
-    .map(({ name, lineCount }) => ({
-      name: name.toLowerCase(),
-      searchText: ` ${foldText(name)}`,
-      lineCount,
-    }))
     .sort((first, second) => second.lineCount - first.lineCount)
+    .map((usage) => usage.name)
 }
 
 /** Up to `limit` names with a word that starts with `query`, which `pantryItems` do not cover. */
 export function suggestIngredients(
-  ingredients: readonly BoxIngredient[],
+  boxIngredients: readonly IndexedName[],
   query: string,
   pantryItems: readonly string[],
   limit: number,
 ): string[] {
-  const prefix = ` ${foldText(query.trim())}`
-  const availableMentions = pantryItems.flatMap((item) => getFoodName(item).mentions)
-  const names: string[] = []
-  for (const { name, searchText } of ingredients) {
-    if (names.length >= limit) break
-    if (searchText.includes(prefix) && getIngredientStatus(name, availableMentions) === "missing") {
-      names.push(name)
-    }
-  }
-  return names
+  const wordPrefix = ` ${foldText(query.trim())}`
+  const isAvailable = createPantryMatcher(pantryItems)
+  return boxIngredients
+    .filter((name) => ` ${foldText(name.text)}`.includes(wordPrefix) && !isAvailable(name))
+    .slice(0, limit)
+    .map((name) => name.text.toLowerCase())
 }

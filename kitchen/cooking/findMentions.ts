@@ -1,3 +1,4 @@
+import { DESCRIBED_NOUNS, DISTINCT_FOOD_PATTERN, MADE_SAUCE_PATTERN } from "./foodWords"
 import { type IndexedIngredient, type KeywordEntry, RANK } from "./indexIngredients"
 import { listWords } from "./listWords"
 
@@ -14,10 +15,10 @@ interface Match extends KeywordEntry {
 }
 
 const MAX_EXTENSION_WORD_COUNT = 4
-/** Phrases in which a food word names no ingredient: a verb, a utensil or something already made. */
+/** Phrases in which a food word names no ingredient: a verb, or a liquid from the cooking. */
 const NON_INGREDIENT_PATTERN = new RegExp(
   [
-    "\\b[a-z]{1,20}(?:[-/][a-z]{1,20})? (?:mixture|batter|masher|peeler|grater|press|cooker|cutter|thermometer|mallet|grinder)\\b",
+    "(?:pan|its|their|any|the|accumulated|cooking) juices\\b",
     "\\bcream (?=the\\b|together|butter|softened|until)",
     "\\b(?:pasta|cooking|salted|running|simmering|soaking|excess|(?:pot|pan|bowl|plenty) of(?: [a-z]{1,10})?|under(?: [a-z]{1,10})?) water\\b",
     "\\b(?:water|ice) bath\\b",
@@ -33,6 +34,18 @@ function extendMatch(words: readonly string[], index: number, entry: KeywordEntr
     start--
   while (end - index <= MAX_EXTENSION_WORD_COUNT && entry.ingredient.words.has(words[end])) end++
   return { ...entry, start, end }
+}
+
+/** False for a lone fragment, and for a word that is part of another food: "butter" in "peanut butter". */
+function namesIngredient(words: readonly string[], { rank, start, end }: Match): boolean {
+  if (end - start > 1) return true
+  return rank > RANK.fragment && !DISTINCT_FOOD_PATTERN.test(`${words[start - 1]} ${words[start]}`)
+}
+
+function describesDish(words: readonly string[], { end }: Match): boolean {
+  return (
+    DESCRIBED_NOUNS.has(words[end]) || MADE_SAUCE_PATTERN.test(`${words[end - 1]} ${words[end]}`)
+  )
 }
 
 /** A longer match beats a shorter one, and rank decides between equal lengths. */
@@ -53,14 +66,15 @@ export function findMentions(
   const matchesByWord = words.map((word, index) =>
     (entriesByKeyword.get(word) ?? [])
       .map((entry) => extendMatch(words, index, entry))
-      .filter(({ rank, start, end }) => rank > RANK.fragment || end - start > 1),
+      .filter((match) => namesIngredient(words, match)),
   )
   const bestScores = words.map(() => 0)
   for (const match of matchesByWord.flat()) {
     for (let index = match.start; index < match.end; index++)
       bestScores[index] = Math.max(bestScores[index], scoreMatch(match))
   }
-  return matchesByWord.flatMap((matches, index) => {
+  return matchesByWord.flatMap((wordMatches, index) => {
+    const matches = wordMatches.filter((match) => !describesDish(words, match))
     const candidates = selectByScore(matches, bestScores[index])
     const sourceMatches = matches.filter(({ rank }) => rank === RANK.source)
     return candidates.length > 0

@@ -55,10 +55,11 @@ function findReferencedSections(step: SectionLine, lines: SectionLine[]): Sectio
 }
 
 /** Narrows an ambiguous mention by the headings, and keeps every candidate where they do not decide. */
-function resolveMention({ candidates }: Mention, step: SectionLine): SectionLine[] {
-  const sectionCandidates =
-    candidates.length > 1 ? selectByHeading(candidates, getStepTopic(step)) : []
-  return sectionCandidates.length > 0 ? sectionCandidates : candidates
+function resolveMention({ candidates, alternatives }: Mention, step: SectionLine): SectionLine[] {
+  const selections = [candidates, alternatives].map((lines) =>
+    selectByHeading(lines, getStepTopic(step)),
+  )
+  return selections.find((lines) => lines.length > 0) ?? candidates
 }
 
 /** The lines that no step names, which "the remaining ingredients" or a looser mention must mean. */

@@ -28,19 +28,22 @@ const UNIT_SECONDS = new Map(
 const FILLER_WORDS: ReadonlySet<string> = new Set([
   ...ARTICLES,
   ...DASHES,
-  ...createWordSet("of more additional extra further full good long or so +"),
+  ...createWordSet("couple of more additional extra further full good long or so +"),
 ])
 /** A time before one of these says when or how long a dish keeps, and is not a wait. */
 const SCHEDULE_PATTERN =
-  /^ ?(?:ahead|in advance|beforehand|earlier|old|per (?:pound|lb|kg|kilo|\d))/i
-/** The end of "at least 1 hour or up to", after which comes an upper limit. */
-const UPPER_LIMIT_PATTERN = /(?:\band|\bor|[,(]) ?(?:for )?up to $/i
-const CONTEXT_LENGTH = 16
+  /^ ?(?:ahead|in advance|beforehand|earlier|old|less than|short of|pulses?|per (?:pound|lb|kg|kilo|\d))/i
+/** An upper limit comes after "at least 1 hour or up to" and "keeps for up to". */
+const UPPER_LIMIT_PATTERN =
+  /(?:\band|\bor|[,(]|\b(?:keeps?|kept|stored?)\b[^.]{0,50}) ?(?:for )?up to $/i
+const CONTEXT_LENGTH = 64
+const MIN_TIMER_SECONDS = 5
 const MAX_TIMER_SECONDS = 48 * HOUR_SECONDS
 
-function getNumberValue(token: Token): number | undefined {
+function getNumberValue(tokens: readonly Token[], index: number): number | undefined {
+  const token = getToken(tokens, index)
   if (token.kind === "number") return token.value
-  if (token.key === "couple") return 2
+  if (getToken(tokens, skipWords(tokens, index, ARTICLES)).key === "couple") return 2
   return ARTICLES.has(token.key) || token.key === "another" ? 1 : undefined
 }
 
@@ -56,8 +59,7 @@ function skipUpperBound(tokens: readonly Token[], index: number): number {
 
 /** Reads a number, or the lower end of a range, and its unit. */
 function readTerm(tokens: readonly Token[], index: number): Duration | undefined {
-  const token = getToken(tokens, index)
-  const value = getNumberValue(token)
+  const value = getNumberValue(tokens, index)
   if (value === undefined) return undefined
   const unitIndex = skipWords(tokens, skipUpperBound(tokens, index + 1), FILLER_WORDS)
   const unitKey = getToken(tokens, unitIndex).key
@@ -119,7 +121,8 @@ export function findTimers(step: string): StepTimer[] {
     const seconds = Math.round(duration.seconds)
     const { end } = tokens[duration.endIndex - 1]
     const { start } = tokens[index]
-    const isNewTimer = seconds > 0 && seconds <= MAX_TIMER_SECONDS && !timersBySeconds.has(seconds)
+    const isNewTimer =
+      seconds >= MIN_TIMER_SECONDS && seconds <= MAX_TIMER_SECONDS && !timersBySeconds.has(seconds)
     if (isNewTimer && isWait(step, start, end))
       timersBySeconds.set(seconds, { seconds, text: step.slice(start, end) })
     index = duration.endIndex - 1

@@ -6,7 +6,7 @@ import { createWordSet } from "../amounts/vocabulary"
 export const PART_WORDS =
   createWordSet(`breast thigh leg wing drumstick fillet filet steak chop loin
   tenderloin shoulder roast cutlet shank mince meat half leaf sprig clove stalk stick rib bulb head
-  floret kernel piece slice wedge chunk cube strip spear root pod sheet ring round heart cheese`)
+  floret kernel piece slice wedge chunk cube strip spear root pod sheet ring round heart cheese garnish segment`)
 
 /** Products of a food, which a step may call by that food: "vanilla" for "vanilla extract". */
 export const PRODUCT_WORDS =
@@ -16,7 +16,7 @@ export const PRODUCT_WORDS =
 /** These usually mean something that the recipe makes, so alone they do not name a longer food. */
 export const GENERIC_WORDS = createWordSet(`sauce mix mixture blend dough batter paste powder liquid
   piece slice half cube strip chunk round ring sheet stick head top topping filling frosting dressing
-  roast chop fat choice roll ball base white green baking`)
+  roast chop fat choice roll ball base white green baking flake peel`)
 
 /** Alone, none of these names a food that merely starts with it: "bread" is not "bread flour". */
 export const NON_NAMING_WORDS = createWordSet(`baking cooking bread cake pastry pie pizza pasta rice
@@ -26,17 +26,26 @@ export const NON_NAMING_WORDS = createWordSet(`baking cooking bread cake pastry 
   top center food dish pan pot oven room temperature boiling stir fry roll spring mixed seasoning spice
   sauce dough whipping dipping serving garnish cookie sandwich burger taco breakfast stew no non not
   other any more your favorite best real pure regular reduced added left over rolled blend mix part
-  cheese steak roast slice leaf fat juice powder liquid smoke grill crust bite bowl`)
+  cheese steak roast slice leaf fat juice powder liquid smoke grill crust bite bowl powdered meat cook boil bake easy`)
 
 /** The last word of each of these more likely means another line: "butter" is not "peanut butter". */
 export const DISTINCT_FOOD_PATTERN =
-  /(?:(?:cream|cottage) cheese|(?:peanut|almond|nut) butter|(?:sour|ice) cream|sweet potato|scallion onion)$/
+  /(?:(?:cream|cottage) cheese|(?:peanut|almond|nut) butter|(?:sour|ice) cream|(?:powdered|brown) sugar|sesame oil|sweet potato|scallion onion)$/
 
 /** A meat names any cut of itself, but not a flavoring that is made from it. */
 export const MEAT_WORDS = createWordSet("beef chicken pork lamb turkey veal duck")
 export const FLAVORING_WORDS = createWordSet(
   "stock bouillon base sauce soup seasoning gravy fat dripping",
 )
+
+/** A food word before one of these describes a dish or a utensil: "egg mixture", "potato masher". */
+export const DESCRIBED_NOUNS =
+  createWordSet(`mixture batter cake frosting glaze filling layer dip risotto soup stew pie muffin smoothie
+  masher peeler grater cooker cutter thermometer mallet tenderizer grinder`)
+
+/** Sauces that a recipe makes from the food that they are named after. */
+export const MADE_SAUCE_PATTERN =
+  /^(?:meat|tomato|cheese|cream|butter|chocolate|lemon|garlic|mushroom|yogurt|wine) (?:sauce|stock)$/
 
 export const FUNCTION_WORDS = createWordSet("a an the of and or in on with for to from i it")
 
@@ -63,18 +72,20 @@ export const SYNONYMS = new Map(
 const PASTA = `spaghetti linguine fettuccine tagliatelle pappardelle penne rigatoni fusilli farfalle
   macaroni orzo ziti rotini bucatini orecchiette ditalini tortellini ravioli lasagna lasagne noodle pasta`
 
-/** A step may use the general word for a food: "pasta" for "linguine". */
+/** A step may use the general word for a food: "pasta" for "linguine". "_" joins a two-word member. */
 export const FOOD_GROUPS = Object.entries({
   pasta: PASTA,
   noodle: `${PASTA} ramen udon soba vermicelli`,
   cheese: `cheddar parmesan reggiano mozzarella gruyere feta pecorino romano provolone gouda fontina
-    asiago ricotta brie halloumi jack`,
+    asiago ricotta brie halloumi jack cotija queso paneer manchego emmental`,
   meat: "beef pork lamb veal venison steak brisket mince chuck",
   beef: "beef chuck brisket sirloin ribeye",
-  fish: "salmon cod haddock halibut tilapia trout bass snapper mackerel tuna sole hake",
+  fish: "salmon cod haddock halibut tilapia trout bass snapper mackerel tuna sole hake swordfish monkfish catfish pollock flounder",
   nut: "almond walnut pecan hazelnut cashew pistachio peanut macadamia",
   berry: "strawberry blueberry raspberry blackberry cranberry",
   herb: "parsley basil thyme rosemary oregano dill mint sage tarragon chive",
-  spice: "cumin paprika turmeric cinnamon nutmeg allspice cardamom cayenne masala",
+  spice:
+    "cumin paprika turmeric cinnamon nutmeg allspice cardamom cayenne masala ground_coriander ground_ginger ground_clove chili_powder curry_powder garlic_powder onion_powder",
+  sweetener: "syrup honey sugar stevia",
   bread: "baguette ciabatta sourdough brioche",
 }).map(([groupWord, members]) => ({ groupWord, members: createWordSet(members) }))

@@ -30,6 +30,8 @@ export interface KeywordEntry {
   rank: number
 }
 
+/** A longer name is mostly a brand or a description, whose words do not name the food. */
+const MAX_PLAIN_NAME_WORD_COUNT = 5
 const PEPPER_WORDS = createWordSet("pepper peppercorn capsicum")
 /** Names whose noun is a color: "greens", "salad greens", "egg whites". */
 const COLOR_NOUN_PATTERN = /(?:^| )green$|egg white$/
@@ -58,7 +60,9 @@ function rankWord(word: string, words: string[], positionRank: number): number {
   if (MEAT_WORDS.has(word))
     return words.some((other) => FLAVORING_WORDS.has(other)) ? RANK.fragment : RANK.name
   const isFragment =
-    GENERIC_WORDS.has(word) || (positionRank === RANK.hint && NON_NAMING_WORDS.has(word))
+    GENERIC_WORDS.has(word) ||
+    (positionRank === RANK.hint &&
+      (NON_NAMING_WORDS.has(word) || words.length > MAX_PLAIN_NAME_WORD_COUNT))
   return isFragment ? RANK.fragment : positionRank
 }
 
@@ -74,7 +78,8 @@ function rankKeywords(words: string[]): [string, number][] {
     if (PEPPER_WORDS.has(word)) keywords.push(...rankPepperKeywords(words))
     else keywords.push([word, rankWord(word, words, rank)])
     for (const { groupWord, members } of FOOD_GROUPS) {
-      if (rank === RANK.name && members.has(word)) keywords.push([groupWord, RANK.name])
+      if (rank === RANK.name && (members.has(word) || members.has(words.slice(-2).join("_"))))
+        keywords.push([groupWord, RANK.name])
     }
     if (!PART_WORDS.has(word))
       rank = PRODUCT_WORDS.has(word) ? Math.min(rank, RANK.source) : RANK.hint

@@ -9,6 +9,7 @@ const CANONICAL_SPELLINGS: [RegExp, string][] = [
   [/\bcorn starch/g, "cornstarch"],
   [/\b(?:green|spring) onion/g, "scallion onion"],
   [/\b(salt(?:,? and| ?[,&/]) ?|(?:black|white|ground|cracked) )pepper\b/g, "$1peppercorn"],
+  [/\b(?:icing|powder|confectioner'?s?'?) sugar/g, "powdered sugar"],
   [/\bpeppers\b/g, "capsicum"],
 ]
 

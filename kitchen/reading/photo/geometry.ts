@@ -1,5 +1,5 @@
 import type { Box, Corners, Point } from "./recognizedPage"
-import { getMedian } from "./statistics"
+import { getMedian } from "./sequences"
 
 // In line heights. The angle of a shorter outline is unreliable.
 const MIN_SKEW_SAMPLE_WIDTH = 4

@@ -1,9 +1,114 @@
-import type { Draft } from "../../recipe/draft"
+import type { Draft, PageRegion } from "../../recipe/draft"
+import { endsSentence, splitSentences } from "../cleanLines"
+import { parseDetails } from "../text/parseDetails"
 import { readText } from "../text/readText"
-import { type RecognizedPage, getPageText } from "./recognizedPage"
+import { formatTitle } from "../text/title"
+import { classifyPage } from "./classifyPage"
+import { getRight, mergeBoxes } from "./geometry"
+import type { Paragraph } from "./layout/buildParagraphs"
+import { stripTitleLabel } from "./layout/findTitles"
+import { layOutRecipes } from "./layout/layOutRecipes"
+import { isNumberedStep } from "./layout/paragraphKinds"
+import type { RecipeLayout } from "./layout/splitRecipes"
+import type { RecognizedLine, RecognizedPage } from "./recognizedPage"
+import { findDoubtfulAmounts, hasMisreadNumber } from "./repair/findDoubtfulAmounts"
+import { splitBefore } from "./sequences"
 
-/** Reads the recipes on the pages of one group. A `PageRegion.pageIndex` indexes `pages`. */
+const MAX_UNSPLIT_STEP_LENGTH = 200
+
+function formatIngredient({ text }: Paragraph): string {
+  return `- ${endsSentence(text) ? text.replace(/\.$/, "") : text.replace(/,$/, "")}`
+}
+
+function isYield(sentence: string): boolean {
+  const details = parseDetails(sentence)?.details
+  return Boolean(details?.servings ?? details?.yieldText)
+}
+
+/** Splits a long paragraph into sentences, and "Serves 6." from the end of any. */
+function splitStep({ text }: Paragraph): string[] {
+  const sentences = splitSentences(text)
+  if (text.length > MAX_UNSPLIT_STEP_LENGTH && !isNumberedStep(text)) return sentences
+  return splitBefore(sentences, (sentence, [first]) => isYield(sentence) || isYield(first)).map(
+    (group) => group.join(" "),
+  )
+}
+
+/** Writes a layout as the labelled plain text that the text reader takes. */
+function formatLayout({ details, ingredients, steps, notes }: RecipeLayout): string {
+  const sections = {
+    Ingredients: ingredients.map(formatIngredient),
+    Method: steps.flatMap(splitStep),
+    Notes: notes.map(({ text }) => text),
+  }
+  const sectionLines = Object.entries(sections).flatMap(([label, lines]) =>
+    lines.length > 0 ? [label, ...lines] : [],
+  )
+  return ["# Title", ...details.map(({ text }) => text), ...sectionLines].join("\n\n")
+}
+
+function getComparisonKey(text: string): string {
+  return text.replace(/[^\p{L}\p{N}]/gu, "")
+}
+
+/** Finds the paragraph that each of the text reader's `lines` came from. It keeps their order. */
+function matchParagraphs(lines: string[], paragraphs: Paragraph[]): (Paragraph | undefined)[] {
+  const unmatchedKeys = paragraphs.map(({ text }) => getComparisonKey(text))
+  return lines.map((line) => {
+    const key = getComparisonKey(line)
+    const index = unmatchedKeys.findIndex((unmatchedKey) => unmatchedKey.includes(key))
+    if (index < 0) return undefined
+    unmatchedKeys[index] = unmatchedKeys[index].replace(key, "")
+    return paragraphs[index]
+  })
+}
+
+function listSources(paragraph: Paragraph | undefined): RecognizedLine[] {
+  return paragraph?.lines.flatMap(({ sources }) => sources) ?? []
+}
+
+function locateParagraph({ lines }: Paragraph, pages: RecognizedPage[]): PageRegion {
+  const [columnLines] = splitBefore(lines, ({ placement }) => placement === "detached")
+  const { pageIndex } = lines[0]
+  const page = pages[pageIndex]
+  const box = mergeBoxes(columnLines.flatMap(({ sources }) => sources.map((source) => source.box)))
+  const [x, right, y, bottom] = [
+    box.x / page.width,
+    getRight(box) / page.width,
+    box.y / page.height,
+    (box.y + box.height) / page.height,
+  ].map((fraction) => Math.max(0, Math.min(1, fraction)))
+  return { pageIndex, x, y, width: right - x, height: bottom - y }
+}
+
+function isDoubtfulStep(step: Paragraph): boolean {
+  return hasMisreadNumber(step.text) || listSources(step).some((line) => line.hasDoubtfulNumber)
+}
+
+function readLayout(layout: RecipeLayout, pages: RecognizedPage[]): Draft | undefined {
+  const draft = readText(formatLayout(layout))
+  if (!draft) return undefined
+  const paragraphs = matchParagraphs(draft.ingredients, [...layout.ingredients, ...layout.steps])
+  return {
+    ...draft,
+    title: formatTitle(stripTitleLabel(layout.title?.text ?? "")),
+    doubtful: findDoubtfulAmounts(
+      draft.ingredients.map((text, index) => ({ text, sources: listSources(paragraphs[index]) })),
+    ),
+    ingredientRegions: paragraphs.map((paragraph) =>
+      paragraph ? locateParagraph(paragraph, pages) : null,
+    ),
+    needsReview: layout.steps.some(isDoubtfulStep),
+  }
+}
+
+/**
+ * Reads the recipes on the pages of one group. A `PageRegion.pageIndex` indexes `pages`. A page that
+ * is not readable contributes nothing, and `needsReview` is set where a step has a doubtful number.
+ */
 export function readScannedPages(pages: RecognizedPage[]): Draft[] {
-  const draft = readText(pages.map(getPageText).join("\n\n"))
-  return draft ? [draft] : []
+  const readablePages = pages.map((page) =>
+    classifyPage(page) === "readable" ? page : { ...page, blocks: [] },
+  )
+  return layOutRecipes(readablePages).flatMap((layout) => readLayout(layout, pages) ?? [])
 }

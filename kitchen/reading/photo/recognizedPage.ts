@@ -1,4 +1,4 @@
-import { sumBy } from "./statistics"
+import { sumBy } from "./sequences"
 
 export interface Point {
   x: number

@@ -1,4 +1,4 @@
-import { sumBy } from "@/kitchen/reading/photo/statistics"
+import { sumBy } from "@/kitchen/reading/photo/sequences"
 import type { FloatTensor, Span } from "../messages"
 
 // Index 0 is every other character. Keep in step with CLASSES in scripts/fraction-model/strips.py.

@@ -1,4 +1,4 @@
-import { sumBy } from "@/kitchen/reading/photo/statistics"
+import { sumBy } from "@/kitchen/reading/photo/sequences"
 import type { LineReading, Span } from "../messages"
 import type { Character } from "./decodeCharacters"
 import type { Numeral, Numerals } from "./decodeNumerals"

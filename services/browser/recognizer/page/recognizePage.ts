@@ -1,11 +1,11 @@
 import { measureOutline } from "@/kitchen/reading/photo/geometry"
-import { groupIntoBlocks } from "@/kitchen/reading/photo/groupIntoBlocks"
+import { groupIntoBlocks } from "@/kitchen/reading/photo/layout/groupIntoBlocks"
 import {
   type Corners,
   type RecognizedPage,
   getMeanConfidence,
 } from "@/kitchen/reading/photo/recognizedPage"
-import { getMedian, sumBy } from "@/kitchen/reading/photo/statistics"
+import { getMedian, sumBy } from "@/kitchen/reading/photo/sequences"
 import type { Rotation } from "@/services/contracts/images"
 import { rotateBitmap } from "./canvas"
 import { detectOutlines } from "./detectOutlines"

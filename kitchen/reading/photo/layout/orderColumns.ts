@@ -1,0 +1,108 @@
+import { classifyLine, isIngredientLike } from "../../text/classifyLine"
+import { getMiddle, getRight } from "../geometry"
+import { type PlacedLine, sortByRow } from "./placeLines"
+
+// In line heights.
+const BOX_PADDING = 0.25
+const MAX_OUTDENT = 3
+// Perspective slants a gutter by up to this many pixels for each pixel of height.
+const MAX_GUTTER_SLOPE = 0.06
+
+/** The lines on each side of a vertical strip that none of them crosses. */
+interface Split {
+  left: PlacedLine[]
+  right: PlacedLine[]
+}
+
+function getInkRange({ box }: PlacedLine): [start: number, end: number] {
+  return [box.x + BOX_PADDING * box.height, getRight(box) - BOX_PADDING * box.height]
+}
+
+function findRightNeighbor(line: PlacedLine, lines: PlacedLine[]): PlacedLine | undefined {
+  return lines
+    .filter(
+      (other) =>
+        other !== line &&
+        Math.abs(getMiddle(other.box) - getMiddle(line.box)) < 0.7 * line.box.height &&
+        getInkRange(other)[0] > getInkRange(line)[1],
+    )
+    .sort((a, b) => a.box.x - b.box.x)[0]
+}
+
+/** Follows the gap between `left` and `right` through `lines`, until one of them crosses it. */
+function traceGutter(left: PlacedLine, right: PlacedLine, lines: PlacedLine[]): Split {
+  const split: Split = { left: [], right: [] }
+  let gutterStart = getInkRange(left)[1]
+  let gutterEnd = getInkRange(right)[0]
+  let y = getMiddle(left.box)
+  for (const line of lines) {
+    const drift = MAX_GUTTER_SLOPE * Math.abs(getMiddle(line.box) - y)
+    y = getMiddle(line.box)
+    gutterStart -= drift
+    gutterEnd += drift
+    const [start, end] = getInkRange(line)
+    if (
+      start > Math.max(gutterStart, gutterEnd - MAX_OUTDENT * line.box.height) &&
+      end > gutterEnd
+    ) {
+      gutterEnd = Math.min(gutterEnd, start)
+      split.right.push(line)
+    } else if (end < gutterEnd) {
+      gutterStart = Math.max(gutterStart, end)
+      split.left.push(line)
+    } else {
+      break
+    }
+  }
+  return split
+}
+
+function countLines({ left, right }: Split): number {
+  return left.length + right.length
+}
+
+function findLongestSplit(sortedLines: PlacedLine[]): Split | undefined {
+  let longest: Split | undefined
+  sortedLines.forEach((line, index) => {
+    const neighbor = findRightNeighbor(line, sortedLines)
+    if (!neighbor) return
+    const above = traceGutter(line, neighbor, sortedLines.slice(0, index).reverse())
+    const below = traceGutter(line, neighbor, sortedLines.slice(index))
+    const split = { left: [...above.left, ...below.left], right: [...above.right, ...below.right] }
+    if (split.left.length === 0 || split.right.length === 0) return
+    if (!longest || countLines(split) > countLines(longest)) longest = split
+  })
+  return longest
+}
+
+/** Where the split is a list of ingredients in two columns, leaves out the short lines around it. */
+function trimToIngredientTable(split: Split): Split {
+  const rows = sortByRow(split.right.filter(({ text }) => isIngredientLike(text)))
+  if (rows.length < 2 || split.right.some(({ text }) => classifyLine(text) === "instruction")) {
+    return split
+  }
+  const top = rows[0].box.y - rows[0].box.height
+  const bottom = Math.max(...split.right.map(({ box }) => box.y + 2 * box.height))
+  const isInTable = ({ box }: PlacedLine): boolean =>
+    getMiddle(box) > top && getMiddle(box) < bottom
+  const hasIngredientsOutside = split.left.some(
+    (line) => !isInTable(line) && isIngredientLike(line.text),
+  )
+  const left = split.left.filter(isInTable)
+  const isTable = !hasIngredientsOutside && left.some(({ text }) => isIngredientLike(text))
+  return isTable ? { left, right: split.right.filter(isInTable) } : split
+}
+
+/** Divides a page into single columns, in reading order, by cutting it along its gutters. */
+export function orderColumns(lines: PlacedLine[]): PlacedLine[][] {
+  const sortedLines = sortByRow(lines)
+  const longestSplit = findLongestSplit(sortedLines)
+  if (!longestSplit) return lines.length > 0 ? [sortedLines] : []
+
+  const { left, right } = trimToIngredientTable(longestSplit)
+  const splitLines = new Set([...left, ...right])
+  const startIndex = sortedLines.findIndex((line) => splitLines.has(line))
+  const above = sortedLines.slice(0, startIndex)
+  const below = sortedLines.slice(startIndex).filter((line) => !splitLines.has(line))
+  return [above, left, right, below].flatMap(orderColumns)
+}

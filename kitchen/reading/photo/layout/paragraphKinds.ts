@@ -1,0 +1,63 @@
+import { splitSentences, stripStepNumber } from "../../cleanLines"
+import { classifyLine } from "../../text/classifyLine"
+import { getLineKind } from "../../text/textLines"
+import { isMeasureUnit, namesDish, namesFood } from "../vocabulary"
+
+const MAX_NAME_WORD_COUNT = 9
+
+export type ParagraphKind =
+  | "ingredient"
+  | "step"
+  | "name" // A title, a heading, a slogan, or an ingredient with no amount.
+  | "label" // "Ingredients", "Method"
+  | "detail" // "Serves 4"
+  | "prose"
+
+/** True for "Cream of Celery Soup" and for "CELERY SOUP". */
+export function isTitleCase(text: string): boolean {
+  const words = text.match(/\p{L}[\p{L}'’-]*/gu) ?? []
+  return words.every(
+    (word, index) => /^\p{Lu}/u.test(word) || (index > 0 && /^(?:.{1,3}|with|from)$/.test(word)),
+  )
+}
+
+/** True for "cup sugar" and "% cup sugar", whose amounts were not recognised. */
+function hasUnreadAmount(text: string): boolean {
+  const [first, second = "", third] = text.split(" ")
+  if (isMeasureUnit(first)) return second !== "" && !/^[A-Z]\.?$/.test(first)
+  const isMisreadAmount = first.length <= 3 && !/^\p{L}{2,}$/u.test(first)
+  return isMisreadAmount && third !== undefined && isMeasureUnit(second)
+}
+
+/** True for a title that starts like a step or an amount: "Roast Chicken", "7 Layer Salad". */
+function isDishName(text: string): boolean {
+  const words = text.split(" ")
+  if (!isTitleCase(text) || words.length < 2 || words.length > MAX_NAME_WORD_COUNT) return false
+  if (words.slice(0, 3).some(isMeasureUnit) && /^\p{N}/u.test(text)) return false
+  if (/[,;]|.\p{N}{3}|\b(?:the|into|until)\b/iu.test(text)) return false
+  return (
+    namesDish(words[words.length - 1]) || (/^\p{Lu}\p{Ll}\P{N}+$/u.test(text) && namesFood(text))
+  )
+}
+
+export function isNumberedStep(text: string): boolean {
+  return stripStepNumber(text) !== text
+}
+
+export function classifyParagraph(text: string): ParagraphKind {
+  // Old books end titles and ingredients with a full stop.
+  const isShort = text.split(" ").length <= MAX_NAME_WORD_COUNT
+  const phrase = isShort ? text.replace(/\.$/, "") : text
+  const kind = getLineKind({ text: phrase })
+  if (kind === "label" || kind === "detail") return kind
+  if (kind === "aside") return "prose"
+  if (kind !== "unmeasured" && isDishName(phrase)) return "name"
+  if (kind === "instruction" || isNumberedStep(text)) return "step"
+  if (kind === "measured" || kind === "counted" || kind === "unmeasured" || hasUnreadAmount(text)) {
+    return "ingredient"
+  }
+  const sentences = splitSentences(text)
+  if (sentences.some((sentence) => classifyLine(sentence) === "instruction")) return "step"
+  const isPhrase = kind === "food" || kind === "heading" || (kind === "phrase" && phrase === text)
+  return isShort && (isPhrase || isTitleCase(text)) ? "name" : "prose"
+}

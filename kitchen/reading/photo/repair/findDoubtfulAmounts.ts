@@ -1,0 +1,143 @@
+import pluralize from "pluralize"
+import { NUMBER_SOURCE, parseNumber } from "../../../amounts/numbers"
+import { findUnit } from "../../../amounts/units"
+import { isHeading } from "../../../recipe/sections"
+import { classifyLine } from "../../text/classifyLine"
+import type { RecognizedLine } from "../recognizedPage"
+import { isKnownWord, isMeasureUnit, namesFood } from "../vocabulary"
+
+// The largest amounts that a home recipe plausibly has. "12 cup" and "34 tsp" are ½ and ¾.
+const MAX_QUANTITIES: Record<string, number> = {
+  tsp: 8,
+  tbsp: 10,
+  cup: 10,
+  pint: 8,
+  quart: 8,
+  gallon: 5,
+  lb: 10,
+  stick: 6,
+  oz: 64,
+  kg: 5,
+  l: 6,
+  g: 3000,
+  ml: 3000,
+}
+const MAX_COUNT = 60
+const MEASURE_PATTERN = new RegExp(`(${NUMBER_SOURCE})( ?-? ?)(\\p{L}+)`, "gu")
+const CLEAN_START_PATTERN = new RegExp(
+  `^${NUMBER_SOURCE}(?:(?: ?[–-] ?| to | or )${NUMBER_SOURCE})?(?:[ -]?\\p{L}|,? \\(| \\d+(?:\\.\\d+|[¼-¾])?-| [x×] )`,
+  "u",
+)
+// The digits of ½ ¼ ¾ ⅓ ⅔ ⅛ ⅜ without their slash, after any whole number.
+const UNSLASHED_FRACTION_PATTERN = /^\d?(?:12|14|34|13|23|18|38)$/
+const MISREAD_SIGN_PATTERN =
+  /(?:^|[^\d])\d?%(?! (?:milk|fat|low|reduced))|[?�]|(?:^|[ (\d])[VYy][234sza]\b|(?:^|[^\d\p{L}.])\/ ?\d|\d\/(?! ?\d)/u
+const USUAL_FRACTION_PATTERN = /^(?:1\/(?:[23468]|16)|2\/3|3\/[48]|[57]\/8)$/
+
+/** A line of a recipe after repair, with the recognised lines that it came from. */
+export interface ScannedLine {
+  text: string
+  sources: RecognizedLine[]
+}
+
+function hasImplausibleMeasure(text: string): boolean {
+  return [...text.matchAll(MEASURE_PATTERN)].some(([, number, , word]) => {
+    const quantity = parseNumber(number)
+    if (/^(?:inch|hour)$/i.test(word)) return /^(?:\d?34|\d1[24])$/.test(number)
+    return quantity === 0 || quantity > (MAX_QUANTITIES[findUnit(word)?.id ?? ""] ?? Infinity)
+  })
+}
+
+/** True where `text` has a number that no recipe would print, or the remains of a fraction sign. */
+export function hasMisreadNumber(text: string): boolean {
+  const fractions = text.match(/\b\d{1,2}\/\d{1,2}\b/g) ?? []
+  return (
+    MISREAD_SIGN_PATTERN.test(text) ||
+    fractions.some((fraction) => !USUAL_FRACTION_PATTERN.test(fraction)) ||
+    hasImplausibleMeasure(text)
+  )
+}
+
+/** True for "cup sugar", "h cup sugar" and "1 2 cup sugar". */
+function hasUnreadableAmount(text: string): boolean {
+  if (/^\p{N}/u.test(text) && !CLEAN_START_PATTERN.test(text)) return true
+  const [first, second = ""] = text.replace(/^[\p{N}/ ]+/u, "").split(" ")
+  if (/^\p{L}/u.test(text) && (isMeasureUnit(first) || findUnit(first)?.kind === "container"))
+    return true
+  const isStrayMark =
+    first.length <= 2 && !isKnownWord(first.toLowerCase().replace(".", "")) && first !== "x"
+  return isStrayMark && (isMeasureUnit(second) || !/^\p{N}/u.test(text))
+}
+
+/** "1 cups" has lost a fraction, and "2 cup" and "12 onion" were fractions. */
+function disagreesInNumber(text: string): boolean {
+  const match = /^(\d+|[¼-¾⅐-⅞]) (\p{L}+)(.*)$/u.exec(text)
+  if (!match) return false
+  const [, number, word, rest] = match
+  const quantity = parseNumber(number)
+  if (/^(?:cup|teaspoon|tablespoon|pound|pint|quart|stick)s?$/i.test(word)) {
+    return quantity > 1 !== /s$/i.test(word)
+  }
+  if (isMeasureUnit(word)) return false
+  const nouns = `${word}${rest}`.split(/[,(]/, 1)[0].match(/\p{L}+/gu) ?? []
+  const hasPlural = nouns.some((noun) => pluralize.singular(noun) !== noun)
+  if (quantity === 1) return nouns.length === 1 && hasPlural && namesFood(word)
+  return (
+    quantity > MAX_COUNT ||
+    (!hasPlural &&
+      (UNSLASHED_FRACTION_PATTERN.test(number) ||
+        (quantity > 1 && nouns.length === 1 && namesFood(word))))
+  )
+}
+
+function listNumbers(text: string): string {
+  return text.match(/[\p{N}/]+/gu)?.join(" ") ?? ""
+}
+
+function isVisiblyMisread({ text, sources }: ScannedLine): boolean {
+  const wasRepaired = listNumbers(text) !== listNumbers(sources.map((line) => line.text).join(" "))
+  return (
+    wasRepaired || hasMisreadNumber(text) || hasUnreadableAmount(text) || disagreesInNumber(text)
+  )
+}
+
+/** True for "eggs, beaten" in a list whose other unmeasured lines start with a capital or "salt". */
+function hasLostCount(text: string): boolean {
+  return /^\p{Ll}\P{N}*$/u.test(text) && classifyLine(text) !== "unmeasured"
+}
+
+/**
+ * The phones' recogniser has no fraction signs and gives no confidence. It can read ½ as "1" or
+ * "12", and 2½ as "2", and leave a line that looks right.
+ */
+function couldHideFraction(text: string, hasMisreadSigns: boolean): boolean {
+  const [, number, word] = /^(\d+) ?(\p{L}+)/u.exec(text) ?? []
+  if (!number) return false
+  const unit = findUnit(word)
+  if (unit?.id === "g" || unit?.id === "ml") return false
+  if (!isMeasureUnit(word)) return hasMisreadSigns && number === "1" && !/\begg\b/i.test(text)
+  const isConfirmedByPlural = word.length > 3 && /s$/i.test(word)
+  const resemblesSign = /^[1-4]$/.test(number) || UNSLASHED_FRACTION_PATTERN.test(number)
+  return hasMisreadSigns ? resemblesSign : resemblesSign && !isConfirmedByPlural
+}
+
+/** Returns the indexes of the `ingredients` whose amounts need to be checked against the photo. */
+export function findDoubtfulAmounts(ingredients: ScannedLine[]): number[] {
+  const misreadLines = new Set(
+    ingredients.filter((line) => !isHeading(line.text) && isVisiblyMisread(line)),
+  )
+  const hasMisreadSigns = misreadLines.size > 0
+  const printsSlashedFractions =
+    !hasMisreadSigns && ingredients.filter(({ text }) => /\d\/\d/.test(text)).length > 1
+
+  return ingredients.flatMap((line, index) => {
+    const { text, sources } = line
+    const isUnverified = sources.some(({ confidence }) => confidence === undefined)
+    const isDoubtful =
+      misreadLines.has(line) ||
+      hasLostCount(text) ||
+      sources.some(({ hasDoubtfulNumber }) => hasDoubtfulNumber) ||
+      (isUnverified && !printsSlashedFractions && couldHideFraction(text, hasMisreadSigns))
+    return isDoubtful && !isHeading(text) ? index : []
+  })
+}

@@ -1,0 +1,54 @@
+import { findUnit } from "../../../amounts/units"
+import { SIZE_WORDS } from "../../../amounts/vocabulary"
+import { classifyLine } from "../../text/classifyLine"
+import { isKnownWord, isMeasureUnit, namesFood } from "../vocabulary"
+
+function isCountable(word: string): boolean {
+  return findUnit(word) !== undefined || SIZE_WORDS.has(word.toLowerCase()) || namesFood(word)
+}
+
+/** "2 Ibs", "2 1bs" and "8 0z" have letters that look like digits. */
+function repairUnits(text: string): string {
+  return text
+    .replace(/(^|[\p{N} (-])[I1|]b(s?)\b/gu, "$1lb$2")
+    .replace(/(\p{N}[ -]?)0(z)\b/giu, "$1o$2")
+}
+
+/** "l cup", "I/2" and "35O" have digits that look like letters. */
+function repairDigits(text: string): string {
+  return text
+    .replace(/^[Il|!i[\]] (\p{L}+)/u, (match, word: string) =>
+      isCountable(word) && !/^I can \p{Ll}+ (?:the|it|you|a)\b/u.test(text) ? `1 ${word}` : match,
+    )
+    .replace(/^[Il](\p{L}{3,})/u, (match, word: string) =>
+      isCountable(word) && !isKnownWord(match.toLowerCase()) ? `1 ${word}` : match,
+    )
+    .replace(
+      /(^|[ (])[Il|](?=\/\d|\d| ?[¼-¾⅐-⅞]| \d\/\d| \(\d)/g,
+      (_, prefix: string) => `${prefix}1`,
+    )
+    .replace(
+      /(\d)([Oo]{1,2})(?=\d|\b|g\b|ml\b|[FC]\b)/g,
+      (_, digit: string, zeros: string) => digit + "0".repeat(zeros.length),
+    )
+}
+
+function repairSpacing(text: string): string {
+  return text
+    .replace(/(^|[^\d/])([1-9])(1\/[2348]|2\/3|3\/[48]|[57]\/8)(?![\d/])/g, "$1$2 $3")
+    .replace(/^([\p{N}/ ]{0,6}\p{N})(?=\p{L}{3}|\(|[ctT]\.)/u, "$1 ")
+    .replace(/^(\p{N}{1,2})[.,:'’-] ?(\p{L}+)(?=\.? )/u, (match, amount: string, word: string) =>
+      isMeasureUnit(word) && !/^Pound$/.test(word) ? `${amount} ${word}` : match,
+    )
+}
+
+/** "1 Heat the oven" is a numbered step, not one of something. */
+function punctuateStepNumber(text: string): string {
+  const match = /^(\d{1,2}) (\p{Lu}\p{Ll}*,? \p{Ll}.*)$/u.exec(text)
+  return match && classifyLine(match[2]) === "instruction" ? `${match[1]}. ${match[2]}` : text
+}
+
+/** Makes the repairs that have only one reading. "34 cup" and "% cup" have several, and stay. */
+export function repairNumbers(text: string): string {
+  return punctuateStepNumber(repairSpacing(repairDigits(repairUnits(text))))
+}

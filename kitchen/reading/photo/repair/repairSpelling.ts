@@ -1,0 +1,71 @@
+import { isKnownWord, isMeasureUnit } from "../vocabulary"
+
+const MIN_WORD_LENGTH = 3
+const MAX_WORD_LENGTH = 24
+
+// What a recogniser reports, and what was printed. "f" stands for the fl and fi ligatures.
+const CONFUSIONS = [
+  ["c", "e"],
+  ["e", "c"],
+  ["i", "l"],
+  ["l", "i"],
+  ["1", "l"],
+  ["1", "i"],
+  ["0", "o"],
+  ["q", "g"],
+  ["rn", "m"],
+  ["f", "fl"],
+  ["f", "fi"],
+]
+// Words that are never the start or end of a compound, so a space beside them was lost.
+const SEPARATE_WORD_PATTERN =
+  /^(?:and|the|with|until|into|add|chopped|sliced|grated|melted|baking|large)$/
+
+function findRespelling(word: string): string | undefined {
+  for (const [misread, printed] of CONFUSIONS) {
+    for (let index = word.indexOf(misread); index >= 0; index = word.indexOf(misread, index + 1)) {
+      const candidate = word.slice(0, index) + printed + word.slice(index + misread.length)
+      const isLongEnough = word.length > MIN_WORD_LENGTH || /^(?:cup|egg|oil)$/.test(candidate)
+      if (isLongEnough && isKnownWord(candidate)) return candidate
+    }
+  }
+  return undefined
+}
+
+function findLostSpace(word: string): number | undefined {
+  for (let index = MIN_WORD_LENGTH; index <= word.length - MIN_WORD_LENGTH; index++) {
+    const parts = [word.slice(0, index), word.slice(index)]
+    const isSeparate =
+      isMeasureUnit(parts[0]) || parts.some((part) => SEPARATE_WORD_PATTERN.test(part))
+    if (isSeparate && parts.every(isKnownWord)) return index
+  }
+  return undefined
+}
+
+function matchCase(word: string, original: string): string {
+  if (!/[a-z]{2}/.test(original)) return word.toUpperCase()
+  const isCapitalized = original[0] === word[0].toUpperCase()
+  return isCapitalized ? original[0] + word.slice(1) : word
+}
+
+function repairWord(original: string): string {
+  const word = original.toLowerCase()
+  if (word.length < MIN_WORD_LENGTH || word.length > MAX_WORD_LENGTH || isKnownWord(word))
+    return original
+  const respelling = findRespelling(word)
+  if (respelling) return matchCase(respelling, original)
+  const spaceIndex = findLostSpace(word)
+  return spaceIndex ? `${original.slice(0, spaceIndex)} ${original.slice(spaceIndex)}` : original
+}
+
+/** Corrects an unknown word that is one typical misreading away from a usual word of recipes. */
+export function repairSpelling(text: string): string {
+  return text
+    .replace(/(\p{L}[,;]|\p{Ll}{2}\.(?=\p{Lu})|\))(?=\p{L})/gu, "$1 ")
+    .replace(/ ([,;.])(?= |$)/g, "$1")
+    .replace(/\p{L}(?:[01]{0,2}\p{L})*/gu, repairWord)
+    .replace(
+      /\b(cups?|c\.|spoons?|sifted|purpose|plain|raising|rising|cake|wheat) four\b/gi,
+      "$1 flour",
+    )
+}

@@ -1,6 +1,7 @@
+import { isString } from "../../records/guards"
 import { findElement } from "../html/findElements"
 import type { HtmlElement } from "../html/parseHtml"
-import type { SectionKind } from "../text/sectionLabels"
+import { type SectionKind, getSectionKind } from "../text/sectionLabels"
 
 // The classes of these elements describe the whole page: "has-comments", "tag-five-ingredients".
 const PAGE_TAGS = new Set(["html", "body", "main"])
@@ -31,16 +32,25 @@ function getNames({ tagName, attributes }: HtmlElement): string {
     .toLowerCase()
 }
 
+function isPageHeading({ tagName }: HtmlElement): boolean {
+  return tagName === "h1"
+}
+
 function isMainContent(element: HtmlElement): boolean {
-  return element.tagName === "h1" || getMarkedKind(element) === "ingredients"
+  const [firstChild] = element.children
+  const labelKind =
+    element.tagName !== "a" && isString(firstChild) && getSectionKind(firstChild.trim())
+  return isPageHeading(element) || [labelKind, getMarkedKind(element)].includes("ingredients")
 }
 
 /** True for navigation, advertisements, sharing buttons, captions and readers' comments. */
 export function isBoilerplate(element: HtmlElement): boolean {
   const names = getNames(element)
   if (element.tagName === "span" && SCREEN_READER_PATTERN.test(names)) return true
-  const isSuspect = BOILERPLATE_TAGS.has(element.tagName) || BOILERPLATE_PATTERN.test(names)
-  return isSuspect && !findElement(element, isMainContent)
+  if (BOILERPLATE_TAGS.has(element.tagName)) return !findElement(element, isPageHeading)
+  if (!BOILERPLATE_PATTERN.test(names)) return false
+  // A wrapper may be named after a part of its content. Comments may quote a whole recipe.
+  return !findElement(element, names.includes("comment") ? isPageHeading : isMainContent)
 }
 
 export function isEmphasis(element: HtmlElement): boolean {

@@ -18,6 +18,15 @@ const LABEL_WEIGHT = 3
 // A later list replaces an earlier one only when clearly better: pages repeat and vary recipes.
 const REPLACEMENT_RATIO = 1.3
 
+const NUTRIENT =
+  "(?:total |saturated )?(?:protein|fat|saturates|carb(?:ohydrate)?s?|sugars|fib(?:re|er)|sodium|cholesterol)"
+// Nutrition facts, prices, times, file sizes and the titles of round-ups.
+const OTHER_FIGURE_PATTERNS = [
+  new RegExp(`^[\\d.,]+ ?m?g ${NUTRIENT}(?:$|,| of which)|^${NUTRIENT}:? ?\\d`, "i"),
+  /^[\d.,]+ ?(?:kcal|kj|calories|€)|^[$£€]\d|^\D{1,30}\d+ ?min\w*$|\d ?[KM]B\)?$/i,
+  /^\d+\+? (?:[\w'-]+ ){0,6}(?:recipes|ideas|ways|dishes|meals|dinners|desserts|comments|reviews)\b/i,
+]
+
 export interface IngredientList {
   ingredients: string[]
   /** The range of page lines from the first ingredient to the last. `endIndex` is exclusive. */
@@ -37,9 +46,17 @@ function isMarked(line: PageLine): boolean {
   return line.markedKind === "ingredients"
 }
 
+function isMeasured({ text }: PageLine): boolean {
+  return classifyLine(stripBullet(text)) === "measured"
+}
+
+function isOtherFigure(line: PageLine): boolean {
+  return isDetail(line) || OTHER_FIGURE_PATTERNS.some((pattern) => pattern.test(line.text))
+}
+
 function hasAmount(line: PageLine): boolean {
   if ((line.isControl || isHeadingTag(line)) && !isMarked(line)) return false
-  return !line.labelKind && isIngredientLike(line.text) && !isDetail(line)
+  return !line.labelKind && isIngredientLike(line.text) && !isOtherFigure(line)
 }
 
 function endsSegment(
@@ -82,7 +99,7 @@ function splitIntoSegments(lines: PageLine[]): Segment[] {
 }
 
 function isRemark(line: PageLine): boolean {
-  if (line.labelKind || isDetail(line) || isHeading(formatLine(line))) return true
+  if (line.labelKind || isOtherFigure(line) || isHeading(formatLine(line))) return true
   return (
     !isListItem(line) &&
     (line.isControl ||
@@ -102,15 +119,13 @@ function selectIngredientLines({ lines, amountLines }: Segment): PageLine[] {
     const isMainList = amountCount > amountLines.length / 2
     const isOtherList =
       amountCount >= (lineCounts.get(line.signature) ?? 0) * MIN_AMOUNT_SHARE &&
-      (amountCount > 1 || isListItem(line))
+      (amountCount > 1 || isListItem(line) || isMeasured(line))
     return (isMainList || isOtherList) && (amountLineSet.has(line) || !isRemark(line))
   })
 }
 
 function scoreSegment({ label, amountLines }: Segment): number {
-  const measureCount = amountLines.filter(
-    ({ text }) => classifyLine(stripBullet(text)) === "measured",
-  ).length
+  const measureCount = amountLines.filter(isMeasured).length
   const score = amountLines.length + measureCount
   if (label || amountLines.some(isMarked))
     return amountLines.length > 1 || measureCount > 0 ? score * LABEL_WEIGHT : 0

@@ -1,44 +1,58 @@
 import { isIngredientLike } from "../text/classifyLine"
+import { getSectionKind } from "../text/sectionLabels"
 import { listWords } from "../text/vocabulary"
 import { measureCoverage } from "./compareText"
 import type { IngredientList } from "./findIngredientList"
-import { EMPHASIS_LEVEL, type PageLine } from "./pageLines"
-import { type PageSection, isInstruction, isNumbered, readSection } from "./readSection"
+import { type PageLine, isHeadingTag } from "./pageLines"
+import { type PageSection, isInstruction, isNumbered, readSections } from "./readSections"
 
-const MAX_CANDIDATE_COUNT = 30
+const MAX_CANDIDATE_COUNT = 15
+const MAX_LABEL_WORD_COUNT = 3
 const MAX_SCORED_LINE_COUNT = 30
 const MIN_WORD_LENGTH = 4
 const TIME_OR_HEAT_PATTERN = /\d ?(?:min|°|º|degrees|hours?|分|度)/gi
 
 // What each piece of evidence adds to a section's score when it is fully present.
 const WEIGHTS = {
-  label: 1.5,
+  label: 0.8,
+  labelPrefix: 0.7,
   markup: 1,
   numbering: 0.5,
   followsIngredients: 0.6,
-  precedesIngredients: -1.2,
+  precedesIngredients: -0.7,
   imperatives: 1.2,
   ingredientNames: 1.5,
   timesAndHeat: 0.7,
   ingredientLines: -3,
 }
-const MIN_SCORE = 1.5
+const MIN_SCORE = 1
 
 function measureShare(lines: PageLine[], isMatch: (line: PageLine) => boolean): number {
   return lines.filter(isMatch).length / lines.length
 }
 
+/** True for a title that starts like the method's label: "How to make Irish stew". */
+function startsWithLabel({ text }: PageLine): boolean {
+  const words = text.split(" ", MAX_LABEL_WORD_COUNT)
+  return [words[0], words.join(" ")].some((start) => getSectionKind(start) === "steps")
+}
+
 /** The indexes of the lines after which a method could start, likeliest first. */
 function listOpenerIndexes(lines: PageLine[], list: IngredientList | undefined): number[] {
-  const strongIndexes = list ? [list.endIndex - 1] : []
-  const weakIndexes: number[] = []
-  lines.forEach(({ labelKind, markedKind, headingLevel = EMPHASIS_LEVEL, text }, index) => {
-    const precedesMarkup = markedKind !== "steps" && lines[index + 1]?.markedKind === "steps"
-    const isTitle = headingLevel < EMPHASIS_LEVEL || /[:：]$/.test(text)
-    if (labelKind ? labelKind === "steps" : precedesMarkup) strongIndexes.push(index)
-    else if (isTitle && !labelKind && index >= (list?.endIndex ?? 0)) weakIndexes.push(index)
+  const listEndIndex = list?.endIndex ?? 0
+  const strongIndexes = list ? [listEndIndex - 1] : []
+  const titleIndexes: number[] = []
+  lines.forEach((line, index) => {
+    const precedesMarkup = line.markedKind !== "steps" && lines[index + 1]?.markedKind === "steps"
+    if (line.labelKind ? line.labelKind === "steps" : precedesMarkup) strongIndexes.push(index)
+    else if (!line.labelKind && (isHeadingTag(line) || /[:：]$/.test(line.text)))
+      titleIndexes.push(index)
   })
-  return [...new Set([...strongIndexes, ...weakIndexes])].slice(0, MAX_CANDIDATE_COUNT)
+  const laterIndexes = titleIndexes.filter((index) => index >= listEndIndex)
+  const earlierIndexes = titleIndexes.filter((index) => index < listEndIndex).reverse()
+  return [strongIndexes, laterIndexes, earlierIndexes].flatMap((indexes) =>
+    indexes.slice(0, MAX_CANDIDATE_COUNT),
+  )
 }
 
 /** Finds the section of the page that is most likely to be the method for `list`. */
@@ -56,6 +70,8 @@ export function findMethod(
     const distance = list ? openerIndex + 1 - list.endIndex : Infinity
     return (
       WEIGHTS.label * Number(lines[openerIndex].labelKind === "steps") +
+      WEIGHTS.labelPrefix *
+        Number(lines[openerIndex].labelKind === "steps" || startsWithLabel(lines[openerIndex])) +
       WEIGHTS.markup * Number(body[0].markedKind === "steps") +
       WEIGHTS.numbering * measureShare(body, isNumbered) +
       WEIGHTS.followsIngredients * Number(distance === 0 || distance === 1) +
@@ -71,14 +87,14 @@ export function findMethod(
   let bestSection: PageSection | undefined
   let bestScore = MIN_SCORE
   for (const openerIndex of listOpenerIndexes(lines, list)) {
-    const section = readSection(lines, openerIndex)
     // A subsection may outscore the whole method, which must win.
-    const isSubsection = section && bestSection?.body.includes(section.body[0], 1)
-    if (!section || isSubsection) continue
-    const score = scoreSection(section, openerIndex)
-    if (score <= bestScore) continue
-    bestSection = section
-    bestScore = score
+    const enclosingBody = bestSection?.body.slice(1) ?? []
+    for (const section of readSections(lines, openerIndex)) {
+      const score = enclosingBody.includes(section.body[0]) ? 0 : scoreSection(section, openerIndex)
+      if (score <= bestScore) continue
+      bestSection = section
+      bestScore = score
+    }
   }
   return bestSection
 }

@@ -38,7 +38,9 @@ function groupIntoRows(lines: PageLine[]): Row[] {
   const candidates = lines.map(listRowCandidates)
   const lineCounts = countItems(candidates.flat())
   const numberCounts = countItems(
-    candidates.filter((_, index) => startsWithNumber(lines[index])).flat(),
+    candidates
+      .filter((_, index) => startsWithNumber(lines[index]) && !/^\d+$/.test(lines[index - 1]?.text))
+      .flat(),
   )
   const rows: Row[] = []
   lines.forEach((line, index) => {

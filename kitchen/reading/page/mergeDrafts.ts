@@ -5,12 +5,22 @@ import { listWords } from "../text/vocabulary"
 import { measureCoverage } from "./compareText"
 
 const MIN_AMOUNT_SHARE = 0.25
-// Some sites publish only a summary, the first steps, or the whole method as one paragraph.
+// Some sites publish a summary, the first steps, the steps' titles, or the method as one paragraph.
 const MAX_SUMMARY_STEP_COUNT = 2
+const MAX_STEP_TITLE_LENGTH = 45
 
 function hasAmounts(ingredients: string[]): boolean {
   const lines = ingredients.filter((line) => !isHeading(line))
   return lines.filter((line) => /\p{N}/u.test(line)).length > lines.length * MIN_AMOUNT_SHARE
+}
+
+/** A whole Chinese or Japanese sentence, which ends in "。", can be as short as a title. */
+function isStepTitle(step: string): boolean {
+  return step.length <= MAX_STEP_TITLE_LENGTH && !step.endsWith("。")
+}
+
+function mayBeSummary(steps: string[]): boolean {
+  return steps.length <= MAX_SUMMARY_STEP_COUNT || steps.every(isStepTitle)
 }
 
 function containsText(lines: string[], otherLines: string[], minCoverage: number): boolean {
@@ -26,16 +36,16 @@ function chooseIngredients({ ingredients: primary, steps }: Draft, fallback: str
   if (primary.length === 0) return fallback
   const addsAmounts = !hasAmounts(primary) && hasAmounts(fallback)
   if (addsAmounts && containsText(fallback, primary, 0.7)) return fallback
-  const isSameList =
-    containsText(fallback, primary, 0.95) && measureLengthRatio(fallback, primary) < 1.5
-  const isUnsplit = fallback.length > primary.length * 1.5
+  if (measureLengthRatio(fallback, primary) > 1.5) return primary
+  const isUnsplit = fallback.length > primary.length * 1.5 && containsText(fallback, primary, 0.8)
   // Data with no method is written for search engines alone, and the displayed list is the true one.
-  return isSameList && (isUnsplit || steps.length === 0) ? fallback : primary
+  const isStub = steps.length === 0 && containsText(fallback, primary, 1)
+  return isUnsplit || isStub ? fallback : primary
 }
 
 function chooseSteps(primary: string[], fallback: string[]): string[] {
   if (primary.length === 0) return fallback
-  if (primary.length > MAX_SUMMARY_STEP_COUNT || fallback.length <= primary.length) return primary
+  if (!mayBeSummary(primary) || fallback.length <= primary.length) return primary
   const lengthRatio = measureLengthRatio(fallback, primary)
   const isSameMethod = containsText(fallback, primary, 0.9)
   const isOneParagraph = primary.length === 1
@@ -54,11 +64,7 @@ export function isCompleteDraft({
   yieldText,
 }: Draft): boolean {
   const hasIngredientList = ingredients.length > 1 && hasAmounts(ingredients)
-  return (
-    Boolean(title && (servings || yieldText)) &&
-    hasIngredientList &&
-    steps.length > MAX_SUMMARY_STEP_COUNT
-  )
+  return Boolean(title && (servings || yieldText)) && hasIngredientList && !mayBeSummary(steps)
 }
 
 /** Fills the gaps of `primary` from a less reliable reading of the same page. */

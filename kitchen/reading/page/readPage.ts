@@ -1,8 +1,10 @@
 import type { Draft } from "../../recipe/draft"
 import { parseHtml } from "../html/parseHtml"
+import { findEmbeddedJsonLd } from "./findEmbeddedJsonLd"
 import { findJsonLd } from "./findJsonLd"
 import { findMicrodata } from "./findMicrodata"
-import { groupIngredients } from "./groupIngredients"
+import { reconcileIngredients } from "./reconcileIngredients"
+import { isPlausibleRecipe } from "./isPlausibleRecipe"
 import { isCompleteDraft, mergeDrafts } from "./mergeDrafts"
 import { isSameTitle, readDocumentTitle } from "./pageMetadata"
 import { readPageLayout } from "./readPageLayout"
@@ -38,6 +40,11 @@ function isListing(drafts: Draft[], documentTitle: string): boolean {
   )
 }
 
+function readJsonLdDrafts(html: string, url: string): Draft[] {
+  const drafts = readSchemaRecipes(findJsonLd(html), url)
+  return drafts.length > 0 ? drafts : readSchemaRecipes(findEmbeddedJsonLd(html), url)
+}
+
 /** Parses the page, and fills the gaps of its JSON-LD from microdata and then from its text. */
 function readWholePage(html: string, url: string, jsonLdDrafts: Draft[]): Draft | undefined {
   const root = parseHtml(html)
@@ -49,17 +56,16 @@ function readWholePage(html: string, url: string, jsonLdDrafts: Draft[]): Draft 
   const microdataDraft = chooseDraft(microdataDrafts, documentTitle)
   const structuredDraft = microdataDraft ? mergeDrafts(jsonLdDraft, microdataDraft) : jsonLdDraft
   const draft = mergeDrafts(structuredDraft, readPageLayout(root, url))
-  const hasSteps = draft.steps.length > 0
-  if (!hasIngredients(draft) || (!hasSteps && !structuredDraft)) return undefined
+  if (!hasIngredients(draft) || (!structuredDraft && !isPlausibleRecipe(draft))) return undefined
   const isGuessed =
     draft.ingredients !== structuredDraft?.ingredients || draft.steps !== structuredDraft.steps
-  return { ...draft, needsReview: isGuessed || !hasSteps }
+  return { ...draft, needsReview: isGuessed || draft.steps.length === 0 }
 }
 
 /** Reads the recipe on a web page, if it has one. `url` is "" for a saved file. */
 export function readPage(html: string, url: string): Draft | undefined {
   const pageUrl = resolveWebUrl(url, "") ? url : ""
-  const jsonLdDrafts = readSchemaRecipes(findJsonLd(html), pageUrl)
+  const jsonLdDrafts = readJsonLdDrafts(html, pageUrl)
   const completeDrafts = jsonLdDrafts.filter(isCompleteDraft)
   const draft =
     countTitles(completeDrafts) === 1
@@ -68,7 +74,7 @@ export function readPage(html: string, url: string): Draft | undefined {
   if (!draft) return undefined
   return {
     ...draft,
-    ingredients: groupIngredients(draft.ingredients, readCardIngredients(html)),
+    ingredients: reconcileIngredients(draft.ingredients, readCardIngredients(html)),
     notes: readCardNotes(html) ?? draft.notes,
     sourceUrl: pageUrl || draft.sourceUrl,
   }

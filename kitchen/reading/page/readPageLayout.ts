@@ -7,7 +7,7 @@ import { findMethod } from "./findMethod"
 import { joinIngredientRows } from "./joinIngredientRows"
 import { type PageLine, listPageLines } from "./pageLines"
 import { findImageUrl, findMetaContent, findPageTitle } from "./pageMetadata"
-import { readSection } from "./readSection"
+import { readSections } from "./readSections"
 import { resolveWebUrl } from "./resolveWebUrl"
 
 // Yields and times further above the ingredients than this usually belong to other recipes.
@@ -28,7 +28,8 @@ export function readPageLayout(root: HtmlElement, url: string): Draft {
   const method = findMethod(lines, list)
   const startIndex = list?.startIndex ?? lines.length
   const endIndex = Math.max(list?.endIndex ?? 0, method?.endIndex ?? 0)
-  const notes = lines[endIndex]?.labelKind === "notes" ? readSection(lines, endIndex) : undefined
+  const notes =
+    lines[endIndex]?.labelKind === "notes" ? readSections(lines, endIndex).at(0) : undefined
   const title = findPageTitle(root, lines.slice(0, startIndex))
   return {
     title,

@@ -15,7 +15,10 @@ import {
   readTexts,
 } from "./schemaValues"
 
-type ItemReader = (node: SchemaNode) => string[]
+const MIN_STEP_SIBLING_COUNT = 2
+const MAX_NAME_KEY_LENGTH = 30
+
+type ItemReader = (node: SchemaNode, siblingCount: number) => string[]
 
 function readHeading(name: string): string[] {
   const text = stripStepNumber(name).replace(/[.!]$/, "")
@@ -26,10 +29,11 @@ function readHeading(name: string): string[] {
 /** Flattens nested `ItemList`s and `HowToSection`s. The name of each becomes a heading. */
 function readList(value: unknown, readItem: ItemReader, depth = 0): string[] {
   if (depth > MAX_SCHEMA_DEPTH) return []
-  return listValues(value).flatMap((item) => {
+  const items = listValues(value)
+  return items.flatMap((item) => {
     const node = isObject(item) && !("@value" in item) ? normalizeKeys(item) : { text: item }
     const lines = readList(node.itemlistelement ?? node.item ?? node.steps, readItem, depth + 1)
-    if (lines.length === 0) return readItem(node)
+    if (lines.length === 0) return readItem(node, items.length - 1)
     return [...readHeading(readTexts(node.name).join(" ")), ...lines]
   })
 }
@@ -55,15 +59,19 @@ function joinWrappedLines(lines: string[]): string[] {
   return paragraphs
 }
 
-function readStep(node: SchemaNode): string[] {
-  const name = readTexts(node.name).join(" ")
+function readStep(node: SchemaNode, siblingCount: number): string[] {
+  const name = stripStepNumber(readTexts(node.name).join(" "))
   const lines = joinWrappedLines(
     listValues(node.text || node.description).flatMap(readLiteralLines),
   )
   if (lines.length === 0) return hasType(node, "howtosection") ? readHeading(name) : [name]
+  const text = lines.join(" ")
+  // Where a site divides its method into steps, line breaks inside a step do not divide it further.
+  const steps = siblingCount >= MIN_STEP_SIBLING_COUNT && !lines.some(isHeading) ? [text] : lines
   // Most sites fill `name` with the step's own text, or with its first words.
-  const repeatsText = !name || getComparisonKey(lines.join(" ")).includes(getComparisonKey(name))
-  return repeatsText ? lines : [...readHeading(name), ...lines]
+  const nameKey = getComparisonKey(name).slice(0, MAX_NAME_KEY_LENGTH)
+  if (!nameKey || getSectionKind(name) || getComparisonKey(text).includes(nameKey)) return steps
+  return [readHeading(name)[0] ?? name, ...steps]
 }
 
 export function readSchemaIngredients(value: unknown): string[] {

@@ -71,16 +71,21 @@ function readFurtherGroups(cardLines: PageLine[], lastIndex: number): string[] {
  * Inserts the headings that the page displays between `ingredients`, which schema.org cannot hold,
  * and appends the later groups where a site publishes only its first.
  */
-export function groupIngredients(ingredients: string[], cardLines: PageLine[]): string[] {
-  const lineIndexes = alignIngredients(ingredients, cardLines)
+function insertGroups(
+  ingredients: string[],
+  cardLines: PageLine[],
+  lineIndexes: Map<number, number>,
+): string[] {
   if (ingredients.some(isHeading) || lineIndexes.size < ingredients.length * MIN_MATCHED_SHARE)
     return ingredients
 
   const matchedLineIndexes = new Set(lineIndexes.values())
   const groupedLines = ingredients.flatMap((text, index) => {
     const lineIndex = lineIndexes.get(index)
-    if (lineIndex === undefined || matchedLineIndexes.has(lineIndex - 1)) return [text]
-    const heading = readHeading(cardLines[lineIndex - 1], cardLines[lineIndex])
+    if (lineIndex === undefined) return [text]
+    const line = cardLines[lineIndex]
+    const heading =
+      !matchedLineIndexes.has(lineIndex - 1) && readHeading(cardLines[lineIndex - 1], line)
     return heading ? [heading, text] : [text]
   })
   const lastLineIndex = lineIndexes.get(ingredients.length - 1)
@@ -89,4 +94,19 @@ export function groupIngredients(ingredients: string[], cardLines: PageLine[]): 
   )
   // A single heading above the whole list names no group.
   return lines.slice(1).some(isHeading) ? lines : ingredients
+}
+
+/** Some plugins take the "1." of "1.5 tsp" for a list number, and publish "5 tsp". */
+function restoreDecimal(text: string, displayedText: string): string {
+  const [, wholePart, fractionPart] = /^(\d+\.)(\d+ )/.exec(displayedText) ?? []
+  return fractionPart && text.startsWith(fractionPart) ? wholePart + text : text
+}
+
+/** Corrects and groups the `ingredients` of structured data by the list that the page displays. */
+export function reconcileIngredients(ingredients: string[], cardLines: PageLine[]): string[] {
+  const lineIndexes = alignIngredients(ingredients, cardLines)
+  const restoredLines = ingredients.map((text, index) =>
+    restoreDecimal(text, cardLines[lineIndexes.get(index) ?? -1]?.text ?? ""),
+  )
+  return insertGroups(restoredLines, cardLines, lineIndexes)
 }

@@ -65,17 +65,18 @@ export function endsSentence(text: string): boolean {
 export function splitSentences(paragraph: string): string[] {
   const words = paragraph.split(" ")
   const isCaseless = !/(?:^|\. )\p{Lu}\p{Ll}/u.test(paragraph)
-  const startsSentence = (word: string): boolean =>
-    isCaseless
-      ? /^\p{L}/u.test(word) && !CONTINUATION_WORD_PATTERN.test(word)
-      : CAPITAL_START_PATTERN.test(word)
+  const startsSentence = (word: string, previousWord: string): boolean => {
+    if (/^\d/.test(word)) return /^\d+[.)]$/.test(word) || /^\p{L}{5,}\.$/u.test(previousWord)
+    if (!isCaseless) return CAPITAL_START_PATTERN.test(word)
+    return /^\p{L}/u.test(word) && !CONTINUATION_WORD_PATTERN.test(word)
+  }
   const sentences: string[] = []
   let startIndex = 0
   words.forEach((word, index) => {
     const isListNumber = index === startIndex && /^\d+\.$/.test(word)
     const isBoundary =
       index === words.length - 1 ||
-      (!isListNumber && endsSentence(word) && startsSentence(words[index + 1]))
+      (!isListNumber && endsSentence(word) && startsSentence(words[index + 1], word))
     if (!isBoundary) return
     sentences.push(words.slice(startIndex, index + 1).join(" "))
     startIndex = index + 1

@@ -21,7 +21,7 @@ const WORDED_DURATIONS: [pattern: RegExp, replacement: string][] = [
   [/\b(?:a )?quarter(?: of an)? hour\b/, "15 min"],
   [/ and a half\b/, " 1/2"],
   [/\b(?:a )?half(?: an)?[ -]hour\b/, "30 min"],
-  [/\ban? (?=hour|day|minute)/, "1 "],
+  [/\b(?:an?|one) (?=hour|day|minute)/, "1 "],
 ]
 
 const RANGE_SEPARATOR = " ?(?:[–—-]|to|or|bis|a|tot) ?"
@@ -31,7 +31,7 @@ const TERM_PATTERN = new RegExp(
 )
 const RANGE_SEPARATOR_PATTERN = new RegExp(`^\\.?${RANGE_SEPARATOR}$`)
 // Recipe pages repeat each unit for screen readers: "1 hour hr 10 minutes mins".
-const TERM_SEPARATOR_PATTERN = /^[., ]*(?:and|und|et|y|e|en|&|\+|hrs?|d)? ?$/
+const TERM_SEPARATOR_PATTERN = /^[., ]*(?:and|und|et|y|e|en|&|\+|h(?:ou)?rs?|d)? ?$/
 const BARE_NUMBER_PATTERN = new RegExp(`^${NUMBER_SOURCE}(?:${RANGE_SEPARATOR}${NUMBER_SOURCE})?$`)
 const FILLER_WORD_PATTERN = /^(?:about|approx\w*|around|ca|under|less|than|and|to|or|bis|und|et)$/
 

@@ -1,9 +1,10 @@
 import { formatHeading } from "../../recipe/sections"
+import { isSentenceKind } from "./classifyLine"
 import { capitalizeText } from "./letterCase"
 import { parseDetails } from "./parseDetails"
 import { ROLES, scoreRole, scoreTransition, type LineContext, type Role } from "./roleScores"
 import { parseSectionLabel, type SectionKind } from "./sectionLabels"
-import { isSentenceKind, type TextLine } from "./textLines"
+import type { TextLine } from "./textLines"
 import { listWords } from "./vocabulary"
 
 export interface AssignedLine extends TextLine {
@@ -55,8 +56,9 @@ function buildContexts(lines: TextLine[]): LineContext[] {
   const contexts: LineContext[] = []
   let section: SectionKind | undefined
   let sectionStartIndex = 0
+  const isAtSectionStart = (): boolean => contexts.length === sectionStartIndex
   const appendLine = (line: TextLine): void => {
-    const followsLabel = section !== undefined && contexts.length === sectionStartIndex
+    const followsLabel = isAtSectionStart() && section !== undefined && section !== "notes"
     const previousContext = contexts.at(-1)
     if (previousContext) previousContext.next = line
     contexts.push({ line, previous: previousContext?.line, section, followsLabel, isEnglish })
@@ -64,11 +66,14 @@ function buildContexts(lines: TextLine[]): LineContext[] {
 
   for (const line of lines) {
     const label = line.kind === "label" ? parseSectionLabel(line.text) : undefined
-    section = label?.kind ?? section
     if (!label || label.kind === "notes") {
+      section = label?.kind ?? section
       appendLine(line)
       continue
     }
+    // "Ingredients" directly above "Method" is a pair of tabs, which labels nothing.
+    const isTab = isAtSectionStart() && section === "ingredients" && label.kind === "steps"
+    section = isTab ? undefined : label.kind
     for (const context of contexts.slice(sectionStartIndex)) context.nextSection = label.kind
     sectionStartIndex = contexts.length
     if (label.qualifier) appendLine(buildQualifierLine(line, label.qualifier))

@@ -4,7 +4,7 @@ import { splitSentences } from "../cleanLines"
 import type { AssignedLine } from "./assignRoles"
 import { isCompleteIngredient, splitIngredientList } from "./splitInlineLists"
 import { isSubheading } from "./subheadings"
-import { getLineKind, type TextLine } from "./textLines"
+import { divideLine, type TextLine } from "./textLines"
 
 /** Lists the texts of `lines`, with each sub-heading in the form that `isHeading` accepts. */
 export function formatLines(lines: TextLine[]): string[] {
@@ -15,14 +15,11 @@ export function formatLines(lines: TextLine[]): string[] {
   )
 }
 
+/** Like `formatLines`. A sole line with several amounts is a list, and is split. */
 export function buildIngredients(lines: TextLine[]): string[] {
-  const minAmountCount = lines.length === 1 ? 2 : 3
-  return formatLines(lines)
-    .flatMap((text) => {
-      const items = splitIngredientList(text)
-      return items.filter(isCompleteIngredient).length >= minAmountCount ? items : text
-    })
-    .map(normalizeDecimals)
+  const items = lines.length === 1 ? splitIngredientList(lines[0].text) : []
+  const isList = items.filter(isCompleteIngredient).length > 1
+  return (isList ? items : formatLines(lines)).map(normalizeDecimals)
 }
 
 /** Splits a method that is one unnumbered paragraph into a line for each sentence. */
@@ -32,9 +29,7 @@ export function splitSingleStep(lines: AssignedLine[]): AssignedLine[] {
   )
   if (steps.length !== 1) return lines
   return lines.flatMap((line) =>
-    line === steps[0]
-      ? splitSentences(line.text).map((text) => ({ ...line, text, kind: getLineKind({ text }) }))
-      : line,
+    line === steps[0] ? divideLine(line, splitSentences(line.text)) : line,
   )
 }
 

@@ -2,6 +2,8 @@ import { NUMBER_SOURCE } from "../../amounts/numbers"
 import { findUnit } from "../../amounts/units"
 import { isHeading } from "../../recipe/sections"
 import { endsSentence, stripBullet, stripStepNumber, tidyLine } from "../cleanLines"
+import { isTitleCase, isUpperCase } from "./letterCase"
+import { parseDetails } from "./parseDetails"
 import { isAside, isGreeting } from "./surroundings"
 import {
   ADVERBS,
@@ -40,7 +42,7 @@ const LEADING_AMOUNT_PATTERN = new RegExp(
   "i",
 )
 const NON_AMOUNT_PATTERN =
-  /^(?:about )?\d+(?:(?: ?[–-] ?| to )\d+)?(?::\d\d|(?:st|nd|rd|th)\b|[ -]?(?:(?:min(?:ute)?s?|hours?|hrs?|days?|weeks?|years?|degrees|ingredients?|[ap]m)\b|[°º]))/i
+  /^(?:about )?\d+(?:(?: ?[–-] ?| to )\d+)?(?::\d\d|(?:st|nd|rd|th)\b|[ -]?(?:(?:sec(?:ond)?s?|min(?:ute)?s?|hours?|hrs?|days?|weeks?|years?|degrees|ingredients?|[ap]m)\b|[°º]))/i
 const MEASURE_PATTERN = /[\d¼-¾⅐-⅞] ?(\p{L}+)/gu
 const TRAILING_AMOUNT_PATTERN = /[,:=–—-] ?[\d¼-¾⅐-⅞][\d/.,]{0,4}(?: ?\p{L}+\.?){0,2}$| x ?\d+$/u
 const INGREDIENT_CUE_PATTERN =
@@ -52,8 +54,12 @@ const QUANTIFIER_PATTERN =
 const COMPONENT_HEADING_PATTERN = /^for(?: [^ :,.]+){1,5}$/i
 const INNER_STOP_PATTERN = /\p{L}{5}[.!?] \p{L}/u
 const SENTENCE_CUE_PATTERN =
-  /^(?:(?:ok|okay|so|well|right),? )?(?:i|we|you|he|she|it|here|this|that)(?:['’]\w+)? |:$|[。，]/i
+  /^(?:(?:ok|okay|so|well|right),? )?(?:i|we|you|he|she|it|here|this|that)(?:['’]\w+)? |[:?]$|[。，]/i
 const PERSONAL_PATTERN = /\b(?:i|me|my|we|us|our|you|your|he|she|her|his|here)\b|\?$/i
+
+export function isSentenceKind(kind: string): boolean {
+  return ["instruction", "cookingProse", "prose", "conversation"].includes(kind)
+}
 
 function isVerb(word: string): boolean {
   return COOKING_VERBS.has(word) || GENERAL_VERBS.has(word)
@@ -107,6 +113,7 @@ function startsWithImperative(clause: string): boolean {
 }
 
 function isInstruction(text: string, words: string[]): boolean {
+  if (/^(?:optional )?garnish ?[:(]/i.test(text)) return false
   if (startsWithImperative(text)) return true
   // The imperative may follow an inline heading ("Sauce: melt…") or a clause ("Once cool, add…").
   const opensWithClause = CLAUSE_OPENERS.has(words[0]) || ADVERBS.has(words[0])
@@ -138,6 +145,10 @@ function classifyImperative(text: string, words: string[]): LineKind {
 /** Classifies a line that has neither a leading amount nor an imperative. */
 function classifyStatement(fullText: string, text: string, words: string[]): LineKind {
   const isSentence = words.length > 2 && (endsSentence(text) || INNER_STOP_PATTERN.test(text))
+  // A long name in title case is a dish, whatever it says: "Plum Sauce for Canning".
+  const isLongName = !isSentence && words.length > 3 && isTitleCase(text) && !isUpperCase(text)
+  if (isLongName && /^\p{Lu}/u.test(text)) return "food"
+
   const hasCue =
     INGREDIENT_CUE_PATTERN.test(fullText) && (!isSentence || words.length <= MAX_CUED_WORD_COUNT)
   if (hasCue || startsWithWordedAmount(words)) return "unmeasured"
@@ -175,8 +186,15 @@ export function classifyLine(line: string): LineKind {
     : classifyStatement(fullText, text, words)
 }
 
+/** Removes a list number, but not the amount of "2 - eggs". */
+export function stripListNumber(line: string): string {
+  const text = stripStepNumber(line)
+  const isAmount = /^\d+ ?[:–—-]/.test(line) && !isSentenceKind(classifyLine(text))
+  return isAmount ? line : text
+}
+
 /** True when `line`, with or without a list marker, reads as an ingredient in any context. */
 export function isIngredientLike(line: string): boolean {
-  const kind = classifyLine(stripStepNumber(stripBullet(tidyLine(line))))
-  return kind === "measured" || kind === "counted" || kind === "unmeasured"
+  const text = stripListNumber(stripBullet(tidyLine(line)))
+  return ["measured", "counted", "unmeasured"].includes(classifyLine(text)) && !parseDetails(text)
 }

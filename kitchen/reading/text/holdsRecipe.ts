@@ -1,6 +1,6 @@
 import type { Draft } from "../../recipe/draft"
 import { splitSentences } from "../cleanLines"
-import { classifyLine } from "./classifyLine"
+import { classifyLine, isIngredientLike } from "./classifyLine"
 import { getSectionKind } from "./sectionLabels"
 import type { TextLine } from "./textLines"
 import { COOKING_VERBS, FOOD_WORDS, countWords, listWords } from "./vocabulary"
@@ -21,7 +21,8 @@ export function holdsRecipe(
     return true
 
   const foodCount = ingredients.filter((line) => countWords(listWords(line), FOOD_WORDS) > 0).length
-  if (measuredCount > 0 && foodCount >= 3) return true
+  const isListWithMethod = steps.length > 0 && ingredients.filter(isIngredientLike).length >= 3
+  if (measuredCount > 0 && (foodCount >= 3 || isListWithMethod)) return true
 
   const instructions = steps
     .flatMap(splitSentences)
@@ -31,8 +32,7 @@ export function holdsRecipe(
   if (measuredCount > 0 || foodCount >= 2) return instructions.length > 0
   if (ingredients.length >= 2 && cookingVerbCount > 0) return true
   return (
-    instructions.length >= 2 &&
-    cookingVerbCount > 0 &&
+    cookingVerbCount >= (instructions.length > 1 ? 1 : 2) &&
     cookingVerbCount + countWords(words, FOOD_WORDS) >= 3
   )
 }

@@ -1,13 +1,14 @@
 import { endsSentence } from "../cleanLines"
-import { startsWithAmount } from "./classifyLine"
+import { isSentenceKind, startsWithAmount } from "./classifyLine"
 import { isUpperCase, startsLowerCase } from "./letterCase"
-import { getLineKind, isSentenceKind, type TextLine } from "./textLines"
+import { getLineKind, type TextLine } from "./textLines"
 
 const MIN_WRAP_WIDTH = 24
 const MAX_WRAP_WIDTH = 130
 // Text set in a proportional font wraps at a varying number of characters.
 const WIDTH_TOLERANCE = 0.85
-const DANGLING_WORD_PATTERN = / (?:a|an|the|and|or|of|to|for|with|into|at|until|about|plus|from|&)$/
+const DANGLING_WORD_PATTERN =
+  / (?:a|an|the|and|or|of|to|for|with|into|at|until|about|plus|from|gas|gas mark|&)$/
 
 /** A line break between `last` and `next`, in the item that starts at `first`. */
 interface LineBreak {

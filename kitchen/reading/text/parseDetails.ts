@@ -27,6 +27,7 @@ const TIME_PATTERN = new RegExp(
   `^(?:${TIME_FIELDS.map((field) => `(${TIME_LABELS[field]})`).join("|")}|${OTHER_TIME_LABEL})(?: time)?[ .:=–—-]{0,3}(.+)$`,
   "i",
 )
+const EXTRA_TIME_PATTERN = /,? \(?(?:plus|\+) .*/i
 const YIELD_PATTERN = new RegExp(
   `^(?:(?:this )?recipe |this )?(?:${YIELD_LABEL})[ :=–—-]{0,3}(?:(?:about|approx\\S*|around|roughly|up to|serves|makes) )?` +
     "(?:[\\d¼-¾]|(?:one|two|three|four|five|six|seven|eight|nine|ten|twelve|a dozen)\\b)" +
@@ -50,7 +51,7 @@ function parsePart(part: string): Details | undefined {
       !/\w{4}\. |\d\. /.test(part.replace(/approx\./i, ""))
     return isYieldOnly ? parseYield(part) : undefined
   }
-  const match = TIME_PATTERN.exec(part)
+  const match = TIME_PATTERN.exec(part.replace(EXTRA_TIME_PATTERN, ""))
   const duration = match?.[TIME_FIELDS.length + 1]
   if (!duration || !isDuration(duration)) return undefined
   const field = TIME_FIELDS.find((_, index) => match[index + 1])
@@ -78,11 +79,9 @@ export function parseDetails(line: string): DetailLine | undefined {
   const detailLine: DetailLine = { details: {}, unparsedParts: [] }
   parts.forEach((part, index) => {
     const fields = Object.keys(partDetails[index] ?? {})
-    if (fields.length === 0 || fields.some((field) => field in detailLine.details)) {
-      detailLine.unparsedParts.push(part)
-    } else {
-      Object.assign(detailLine.details, partDetails[index])
-    }
+    const isNew = fields.length > 0 && !fields.some((field) => field in detailLine.details)
+    if (isNew) Object.assign(detailLine.details, partDetails[index])
+    if (!isNew || EXTRA_TIME_PATTERN.test(part)) detailLine.unparsedParts.push(part)
   })
   return detailLine
 }

@@ -6,7 +6,8 @@ import { holdsRecipe } from "./holdsRecipe"
 import { joinWrappedLines } from "./joinWrappedLines"
 import { parseDetails, type Details } from "./parseDetails"
 import type { SectionKind } from "./sectionLabels"
-import { parseTextLines, type TextLine } from "./textLines"
+import { splitListSentence } from "./splitInlineLists"
+import { divideLine, parseTextLines, type TextLine } from "./textLines"
 import {
   findMentionedTitle,
   formatTitle,
@@ -19,9 +20,19 @@ interface RecipeParts extends Record<SectionKind, TextLine[]> {
   details: Details
 }
 
+/** Lists the logical lines of `text`: one for each title, label, ingredient, step or remark. */
+function listItems(text: string): TextLine[] {
+  const lines = joinWrappedLines(parseTextLines(text)).flatMap((line) => {
+    const texts = line.marker ? undefined : splitListSentence(line.text)
+    return texts ? divideLine(line, texts) : splitTitleDetails(line)
+  })
+  return reclassifyNumberedTitle(lines)
+}
+
 function addDetailLine(parts: RecipeParts, line: AssignedLine): void {
-  // Among the steps, "Bake 20 minutes" is a step and not the cooking time.
-  if (line.role === "steps" && /^(?:bake|cook|prepare) (?!time)[^:|]*$/i.test(line.text)) {
+  // Below the ingredients, "Bake 20 minutes" is a step and not the cooking time.
+  const isBelowLists = parts.ingredients.length + parts.steps.length > 0
+  if (isBelowLists && /^(?:bake|cook|prepare) (?!time)[^:|]*$/i.test(line.text)) {
     parts.steps.push(line)
     return
   }
@@ -49,9 +60,7 @@ function groupLines(lines: AssignedLine[]): RecipeParts {
  * and `title` is empty when the text has none. Returns undefined when `text` holds no recipe.
  */
 export function readText(text: string): Draft | undefined {
-  const lines = reclassifyNumberedTitle(joinWrappedLines(parseTextLines(text))).flatMap(
-    splitTitleDetails,
-  )
+  const lines = listItems(text)
   const parts = groupLines(splitSingleStep(assignRoles(lines)))
   const ingredients = buildIngredients(parts.ingredients)
   const steps = formatLines(parts.steps)

@@ -1,9 +1,10 @@
 import { endsSentence } from "../cleanLines"
+import { isSentenceKind } from "./classifyLine"
 import { isTitleCase } from "./letterCase"
 import { getSectionKind, type SectionKind } from "./sectionLabels"
 import { isStyledSubheading } from "./subheadings"
 import { isGreeting } from "./surroundings"
-import { isSentenceKind, type TextLine } from "./textLines"
+import type { TextLine } from "./textLines"
 
 /** The parts of a pasted recipe, in their usual order. */
 export const ROLES = ["preamble", "title", "introduction", "ingredients", "steps", "notes"] as const
@@ -15,6 +16,7 @@ export interface LineContext {
   next?: TextLine
   /** The kind of the nearest section label above the line. */
   section?: SectionKind
+  /** True for the first line below an ingredients or steps label. */
   followsLabel: boolean
   /** The kind of the nearest ingredients or steps label below the line. */
   nextSection?: SectionKind
@@ -22,7 +24,7 @@ export interface LineContext {
   isEnglish: boolean
 }
 
-// Scores are log-odds against the line being unplaced text, which scores 0.
+// Scores are relative to leaving the line unplaced, which scores 0.
 const KIND_SCORES: Record<TextLine["kind"], { title: number; ingredients: number; steps: number }> =
   {
     measured: { title: -3, ingredients: 4, steps: -2 },
@@ -51,7 +53,7 @@ const TRANSITION_COSTS: Record<Role, Partial<Record<Role, number>>> = {
 }
 
 const MAX_TITLE_WORD_COUNT = 16
-const LABEL_BONUS = 8
+const LABEL_WEIGHT = 8
 
 function scoreTitle({ line, previous, next, section }: LineContext): number {
   const wordCount = line.text.split(" ", MAX_TITLE_WORD_COUNT + 1).length
@@ -91,21 +93,23 @@ function scoreStep({ line, section, nextSection, isEnglish }: LineContext): numb
   if (getSectionKind(line.text.split(":", 1)[0]) === "notes") score = -0.5
   if (line.marker === "number") score += 3
   if (line.marker === "bullet") score += 1
-  if (section === "steps") score += 0.25
-  if (section === "ingredients" && nextSection === "steps") score -= LABEL_BONUS
+  if (section === "steps") score += line.kind === "measured" ? 2.25 : 0.25
+  if (section === "ingredients" && nextSection === "steps") score -= LABEL_WEIGHT
   return score
 }
 
 /** Scores how well a line fits `role`. Higher is better. */
 export function scoreRole(context: LineContext, role: Role): number {
+  const { line, section, nextSection, followsLabel } = context
+  if (followsLabel) return role === section ? 0 : -Infinity
   if (role === "title") return scoreTitle(context)
   if (role !== "ingredients" && role !== "steps") return 0
-  const { line, section, nextSection, followsLabel } = context
+
   const score = role === "ingredients" ? scoreIngredient(context) : scoreStep(context)
-  if (section === "notes") return score - LABEL_BONUS
-  if (!section && nextSection === role) return Math.min(score, line.kind === "measured" ? 1 : -1)
-  if (!section && nextSection === "ingredients" && line.marker !== "number") return score - 1.5
-  return followsLabel && section === role ? score + LABEL_BONUS : score
+  if (section) return section === "notes" ? score - LABEL_WEIGHT : score
+  // Text above the first label is usually an introduction, however it reads.
+  if (nextSection === role) return Math.min(score, line.kind === "measured" ? 1 : -1)
+  return nextSection === "ingredients" && line.marker !== "number" ? score - 1.5 : score
 }
 
 /** Scores a line having `role` when the line before it has `previousRole`. */
@@ -119,7 +123,7 @@ export function scoreTransition(context: LineContext, previousRole: Role, role: 
   if (isStyledSubheading(previous, line)) cost += 2
   // A list under the steps label repeats ingredients, unless it is headed as a new component.
   if (section === "steps" && role === "ingredients" && !/^for /i.test(line.text))
-    cost += 2 * LABEL_BONUS
+    cost += 2 * LABEL_WEIGHT
   const continuesBlock =
     !line.startsParagraph && line.kind !== "heading" && line.marker === previous.marker
   if (continuesBlock) cost += line.marker ? 4 : 1.5

@@ -1,13 +1,15 @@
 import { findUnit } from "../../amounts/units"
 import { splitSentences } from "../cleanLines"
-import { startsWithAmount } from "./classifyLine"
+import { classifyLine, startsWithAmount } from "./classifyLine"
 import { parseDetails } from "./parseDetails"
 import { getSectionKind } from "./sectionLabels"
 import { FOOD_WORDS, countWords, listWords } from "./vocabulary"
 
+const MIN_INLINE_ITEM_COUNT = 3
 const INLINE_LABEL_PATTERN =
   /(?:^| )((?:ingredients|(?:what )?you(?:['’]ll| will)? need|instructions|directions|method|steps|notes) ?:)/i
 const INLINE_BULLET_PATTERN = / ?[•▢☐▪●✅] ?/
+const NAME_PREFIX_PATTERN = /^\D{1,60}[:\p{Extended_Pictographic}] ?(?=\d)/u
 const PREPARATION_PATTERN = /^(?:\w+(?:ed|ly)|beaten|cut|to|for|at|plus|about|or|such|like|if)\b/i
 
 /** True for an amount that names what it measures: "2 eggs", but not "14 oz". */
@@ -35,14 +37,38 @@ export function splitIngredientList(text: string): string[] {
   return ingredients
 }
 
+/**
+ * Splits "Fudge: 2 cups sugar, 1 cup milk, 1 oz butter. Boil." into its name, ingredients and
+ * method. Returns undefined when `text` does not open with such a list.
+ */
+export function splitListSentence(text: string): string[] | undefined {
+  const name = NAME_PREFIX_PATTERN.exec(text)?.[0] ?? ""
+  const body = text.slice(name.length)
+  if (!startsWithAmount(body) || classifyLine(name.replace(/: ?$/, "")) === "instruction")
+    return undefined
+  const [list, ...sentences] = splitSentences(body)
+  const ingredients = splitIngredientList(list)
+  if (ingredients.filter(isCompleteIngredient).length < MIN_INLINE_ITEM_COUNT) return undefined
+  return [name.trim(), ...ingredients, sentences.join(" ")].filter(Boolean)
+}
+
+/** True when a number after `text` completes its sentence ("gas mark 4.") and numbers no step. */
+export function expectsNumber(text: string): boolean {
+  return / (?:mark|gas|note|photo|into|or|to|of|and|about)$/i.test(text)
+}
+
 /** Splits "1. Mix. 2. Bake." before each number that continues the count from 1. */
 function splitNumberedList(text: string): string[] {
   if (!/^(?:step )?1[.):]/i.test(text)) return [text]
   const startIndexes = [0]
   for (const match of text.matchAll(/ (?:step (\d{1,2})[.:]|(\d{1,2})[.)]) (?!\d{1,2}[.)] )/gi)) {
-    const context = text.slice(Math.max(0, match.index - 6), match.index)
-    const isReference = /\b(?:mark|gas|note|step|in|into|or|to|of|speed|photo)$/i.test(context)
-    if (!isReference && Number(match[1] ?? match[2]) === startIndexes.length + 1) {
+    const precedingText = text.slice(Math.max(0, match.index - 10), match.index)
+    const isNextNumber = Number(match[1] ?? match[2]) === startIndexes.length + 1
+    if (
+      isNextNumber &&
+      !expectsNumber(precedingText) &&
+      !/ (?:step|in|speed)$/i.test(precedingText)
+    ) {
       startIndexes.push(match.index)
     }
   }
@@ -51,7 +77,9 @@ function splitNumberedList(text: string): string[] {
 
 function splitMarkedList(text: string): string[] {
   const items = text.split(INLINE_BULLET_PATTERN).filter(Boolean)
-  return items.length > 2 ? items.map((item) => `• ${item}`) : splitNumberedList(text)
+  return items.length >= MIN_INLINE_ITEM_COUNT
+    ? items.map((item) => `• ${item}`)
+    : splitNumberedList(text)
 }
 
 /** Splits the text that follows a section label on the same line. */
@@ -72,8 +100,13 @@ export function splitInlineLists(line: string): string[] {
   const textEndIndex = hashtagIndex < 0 || line.startsWith("#") ? line.length : hashtagIndex
   const text = line.slice(0, textEndIndex)
   const [leadingText, ...parts] = text.split(INLINE_LABEL_PATTERN).map((part) => part.trim())
-  // "Mix the dry ingredients: …" holds no label, unless another label follows.
-  const hasLabels = parts.length > 2 || (parts[1] && !/[\p{L}\d)]$/u.test(leadingText))
+  // "Mix the dry ingredients: …" and "Oven method: …" hold no label.
+  const followsWord = /[\p{L}\d)]$/u.test(leadingText)
+  const isWholeRecipe =
+    parts.length > 2 &&
+    getSectionKind(parts[0]) === "ingredients" &&
+    getSectionKind(parts[2]) === "steps"
+  const hasLabels = isWholeRecipe || (Boolean(parts[1]) && !followsWord)
   const lines = hasLabels
     ? [
         leadingText,

@@ -1,4 +1,5 @@
 const QUOTE_PATTERN = /^(?:> ?)+/
+const SPEAKER_PATTERN = /^\p{L}[\p{L} ]{0,30}: /u
 const TIME = "\\d{1,2}[:.]\\d\\d(?::\\d\\d)?(?: ?[ap]\\.?m\\.?)?"
 const DATE = "\\d{1,4}[/.-]\\d{1,2}(?:[/.-]\\d{1,4})?"
 const TIMESTAMP = `(?:${DATE},? ${TIME}|${TIME}(?:, ${DATE})?)`
@@ -27,6 +28,13 @@ export function stripQuoteMarks(line: string): string {
 /** Removes the timestamp and sender that a chat app puts before a copied message. */
 export function stripChatPrefix(line: string): string {
   return line.replace(CHAT_PREFIX_PATTERN, "")
+}
+
+/** Removes the names from a transcript, in which one or two speakers start every line. */
+export function stripSpeakerNames(lines: string[]): string[] {
+  const names = lines.filter(Boolean).map((line) => SPEAKER_PATTERN.exec(line)?.[0])
+  const isTranscript = names.length > 3 && names.every(Boolean) && new Set(names).size <= 2
+  return isTranscript ? lines.map((line) => line.replace(SPEAKER_PATTERN, "")) : lines
 }
 
 /** Reduces a line of Markdown to its text. The cells of a table row are joined with spaces. */

@@ -5,7 +5,7 @@ function combinePatterns(patterns: RegExp[]): RegExp {
 }
 
 const GENERATED_PATTERN = combinePatterns([
-  /^(?:sent from|sent with|get outlook for) [^.,]{1,40}\.?$/,
+  /^(?:sent from (?:my|outlook|mail|yahoo|gmail)|sent with proton|get outlook for)\b[^.,]{0,40}\.?$/,
   /^[ -]{0,20}(?:begin )?(?:forwarded|original) message[ :-]{0,20}$/,
   /^(?:to|cc|bcc|reply-to): .*@/,
   /^(?:date|sent): .{0,40}\d:\d\d.{0,20}$/,
@@ -17,7 +17,7 @@ const GENERATED_PATTERN = combinePatterns([
 ])
 
 const ASIDE_PATTERN = combinePatterns([
-  /^(?:from|subject|author|source|course|cuisine|category|keywords?|difficulty|tags|diet) ?:/,
+  /^(?:from|subject|author|source|course|cuisine|category|keywords?|difficulty|tags|diet|oven|temperature) ?:/,
   /^(?:tel|phone|mobile|fax|e-?mail|instagram|facebook|twitter|tiktok|pinterest|music) ?:/,
   /^(?:recipe |written |posted |photos? |photography )?by \S+(?: \S+){0,3}$/,
   /^(?:(?:recipe )?adapted from|recipe (?:from|courtesy)|from the kitchen of) /,

@@ -1,11 +1,17 @@
 import { NUMBER_SOURCE } from "../../amounts/numbers"
 import { findUnit } from "../../amounts/units"
-import { LINE_BREAK_PATTERN, stripBullet, stripStepNumber, tidyLine } from "../cleanLines"
-import { classifyLine, startsWithAmount, type LineKind } from "./classifyLine"
+import { LINE_BREAK_PATTERN, stripBullet, tidyLine } from "../cleanLines"
+import {
+  classifyLine,
+  isSentenceKind,
+  startsWithAmount,
+  stripListNumber,
+  type LineKind,
+} from "./classifyLine"
 import { isDetailLabel, parseDetails } from "./parseDetails"
 import { parseSectionLabel } from "./sectionLabels"
-import { isCompleteIngredient, splitInlineLists } from "./splitInlineLists"
-import { stripChatPrefix, stripMarkdown, stripQuoteMarks } from "./stripMarkup"
+import { expectsNumber, isCompleteIngredient, splitInlineLists } from "./splitInlineLists"
+import { stripChatPrefix, stripMarkdown, stripQuoteMarks, stripSpeakerNames } from "./stripMarkup"
 import { isGeneratedLine } from "./surroundings"
 
 export interface TextLine {
@@ -28,19 +34,15 @@ const EMOJI_BULLET_PATTERN =
   /^(?![©®™])(?:[\p{Extended_Pictographic}\p{Emoji_Modifier}][\ufe0f\u200d ]{0,2}){1,8}/u
 const BARE_AMOUNT_PATTERN = new RegExp(`^${NUMBER_SOURCE}(?: ?(\\p{L}+)\\.?)?$`, "u")
 
-export function isSentenceKind(kind: TextLine["kind"]): boolean {
-  return ["instruction", "cookingProse", "prose", "conversation"].includes(kind)
-}
-
 function parseMarker(line: string): MarkedText {
   if (/^#{1,6} |^#{2,6}\p{L}/u.test(line)) {
     const text = stripMarkdown(line.replace(/^#+ ?| #{1,6}$/g, ""))
-    const unnumberedText = stripStepNumber(text.replace(EMOJI_BULLET_PATTERN, ""))
+    const unnumberedText = stripListNumber(text.replace(EMOJI_BULLET_PATTERN, ""))
     return { text: unnumberedText, marker: unnumberedText ? "emphasis" : "number" }
   }
   const plainText = stripMarkdown(line)
   const unbulletedText = stripBullet(plainText).replace(EMOJI_BULLET_PATTERN, "")
-  const text = stripStepNumber(stripStepNumber(unbulletedText))
+  const text = stripListNumber(stripListNumber(unbulletedText))
   if (text !== unbulletedText) return { text, marker: "number" }
   if (stripBullet(plainText) !== plainText) return { text, marker: "bullet" }
   return { text, marker: /^(?:\*\*|__)[^*_]+(?:\*\*|__):?$/.test(line) ? "emphasis" : undefined }
@@ -58,12 +60,14 @@ function splitColumns(rawLine: string): string[] {
 function listSourceLines(text: string): SourceLine[] {
   const lines: SourceLine[] = []
   let precedingBlankCount = 0
-  for (const tidiedLine of text.split(LINE_BREAK_PATTERN).flatMap(splitColumns)) {
-    const unquotedLine = stripQuoteMarks(tidiedLine)
+  const unquotedLines = text.split(LINE_BREAK_PATTERN).flatMap(splitColumns).map(stripQuoteMarks)
+  for (const unquotedLine of stripSpeakerNames(unquotedLines)) {
     const line = stripChatPrefix(unquotedLine)
     if (!line || line !== unquotedLine) precedingBlankCount++
     for (const item of splitInlineLists(line)) {
-      const markedText = parseMarker(item)
+      const isWrappedNumber =
+        precedingBlankCount === 0 && /^\d/.test(item) && expectsNumber(lines.at(-1)?.text ?? "")
+      const markedText: MarkedText = isWrappedNumber ? { text: item } : parseMarker(item)
       if (isGeneratedLine(markedText.text) || !(markedText.text || markedText.marker)) {
         precedingBlankCount++
       } else {
@@ -96,7 +100,7 @@ function mergeFragments(lines: SourceLine[]): SourceLine[] {
   for (const line of lines) {
     const previous = mergedLines.at(-1)
     const merged = previous && mergeFragment(previous, line)
-    if (merged) Object.assign(previous, merged)
+    if (merged) Object.assign(previous, merged, { width: line.width })
     else mergedLines.push(line)
   }
   return mergedLines.filter((line) => line.text)
@@ -107,6 +111,11 @@ export function getLineKind({ text, marker }: MarkedText): TextLine["kind"] {
   if (marker === "number") return classifyLine(text)
   if (parseDetails(text)) return "detail"
   return parseSectionLabel(text) ? "label" : classifyLine(text)
+}
+
+/** Returns a line for each of `texts`, which are the parts of `line`. */
+export function divideLine<Line extends TextLine>(line: Line, texts: string[]): Line[] {
+  return texts.map((text) => ({ ...line, text, kind: getLineKind({ text }) }))
 }
 
 /** Splits `text` into its non-blank lines, without quote marks, markup or list markers. */

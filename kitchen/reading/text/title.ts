@@ -1,6 +1,6 @@
 import { parseLine } from "../../amounts/parseLine"
 import { capitalizeText, isTitleCase, isUpperCase, toTitleCase } from "./letterCase"
-import { getLineKind, type TextLine } from "./textLines"
+import { divideLine, type TextLine } from "./textLines"
 
 const MAX_TITLE_LINE_LENGTH = 200
 const TITLE_LABEL_PATTERN = /^(?:title|recipe(?: name| title)?) ?: ?|^recipe for /i
@@ -34,10 +34,10 @@ export function splitTitleDetails(line: TextLine): TextLine[] {
     /(?: \(|,? [–—|-] |, )(?:serves|makes|feeds|for \d|\d+ serv)/i,
   )
   if (detailIndex < 1 || line.kind === "detail" || line.kind === "label") return [line]
-  const [titleLine, detailLine] = [
+  const [titleLine, detailLine] = divideLine(line, [
     line.text.slice(0, detailIndex),
     line.text.slice(detailIndex).replace(/^[ ,–—|-]+/, ""),
-  ].map((text) => ({ ...line, text, kind: getLineKind({ text }) }))
+  ])
   const isName = titleLine.kind === "food" || titleLine.kind === "phrase"
   return isName && detailLine.kind === "detail" ? [titleLine, detailLine] : [line]
 }

@@ -19,6 +19,12 @@ const CONVERSION_TOLERANCE = 0.06
 const EQUIVALENT_TEMPERATURE_GAP_PATTERN =
   /^(?:[^a-z\d]|\d{3}°?|or|about|approx|fan|forced|assisted|convection|conventional|oven|for|with|a){0,16}$/i
 const MAX_TEMPERATURE_GAP_LENGTH = 30
+/** These give the customary 15 ml to a tablespoon, 225 g to 8 oz and 240 ml to a cup. */
+const METRIC_PRECISIONS = [
+  { minSize: 230, precision: 10 },
+  { minSize: 25, precision: 5 },
+  { minSize: 4, precision: 1 },
+]
 
 /** The weights and volumes that describe the line's `primary` amount, that amount included. */
 function listOwnMeasures(tokens: readonly Token[], primary: Amount): Measure[] {
@@ -44,7 +50,7 @@ function listOwnMeasures(tokens: readonly Token[], primary: Amount): Measure[] {
 }
 
 function fitMetric(size: number, isWeight: boolean): FittedQuantity {
-  const precision = size < 25 ? 0 : size < 230 ? 5 : 10
+  const precision = METRIC_PRECISIONS.find(({ minSize }) => size >= minSize)?.precision
   const value = precision ? Math.round(size / precision) * precision : size
   if (value >= 1000) return { value: value / 1000, unit: findUnit(isWeight ? "kg" : "l") }
   return { value, unit: findUnit(isWeight ? "g" : "ml") }

@@ -53,6 +53,9 @@ function getTotalSize({ value, unit }: Measure): number {
 
 /** True for the size of a pan or a dish: "2 quart baking dish", "20cm round cake tin". */
 export function isCookwareSize(tokens: readonly Token[], measure: Measure): boolean {
+  const nearbyTokens = tokens.slice(measure.endIndex, measure.endIndex + 2 * MAX_CLAUSE_TOKEN_COUNT)
+  if (!nearbyTokens.some(({ key }) => COOKWARE_WORDS.has(key) || key.startsWith("tin")))
+    return false
   const keys = listClauseKeys(tokens, skipEquivalents(tokens, measure.endIndex), 1).slice(0, 4)
   const text = keys.join(" ")
   if (/\b(?:for|to|in|of)\b/.test(text)) return false
@@ -144,7 +147,7 @@ function isScalableCount(
 
 /** False for a number that starts a line but describes it: "70% chocolate", "20cm cake tin". */
 function isIngredientAmount(tokens: readonly Token[], amount: Amount): boolean {
-  if (!amount.isDimension) return true
+  if (!amount.isDimension) return !getUnitSize(amount.unit) || !isCookwareSize(tokens, amount)
   return (
     LENGTH_UNIT_PATTERN.test(tokens[amount.endIndex - 1].key) && !isCookwareSize(tokens, amount)
   )
@@ -156,8 +159,13 @@ export function findLeadingAmount(tokens: readonly Token[]): Amount | undefined 
     const amount = readAmount(tokens, index)
     if (amount) return isIngredientAmount(tokens, amount) ? amount : undefined
     const { kind, key } = tokens[index]
+    const isListNumber = index === 0 && kind === "number" && /^[.)]$/.test(getToken(tokens, 1).key)
     const isPrefix =
-      kind === "symbol" || ARTICLES.has(key) || APPROXIMATION_WORDS.has(key) || SIZE_WORDS.has(key)
+      isListNumber ||
+      kind === "symbol" ||
+      ARTICLES.has(key) ||
+      APPROXIMATION_WORDS.has(key) ||
+      SIZE_WORDS.has(key)
     if (!isPrefix) break
   }
   return undefined

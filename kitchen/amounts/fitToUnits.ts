@@ -15,6 +15,8 @@ export interface FittedQuantity extends UnitQuantity {
 /** A rounded amount within this share of the true one keeps its unit. */
 const VOLUME_TOLERANCE = 0.04
 const WEIGHT_TOLERANCE = 0.01
+/** Each is a sixteenth of the larger unit, so a remainder in halves is close enough. */
+const HALF_STEP_UNIT_IDS = ["tbsp", "oz"]
 // Halfway between a sixteenth of a teaspoon, which is a pinch, and an eighth.
 const MAX_PINCH_TEASPOONS = 3 / 32
 
@@ -28,10 +30,9 @@ function splitRemainder(value: number, unit: Unit, smallerUnit: Unit): FittedQua
   const fractions = unit.id === "cup" ? [1 / 4, 1 / 2, 3 / 4] : []
   const mainValue = whole + Math.max(0, ...fractions.filter((fraction) => whole + fraction < value))
   const remainder = convertQuantity(value - mainValue, unit, smallerUnit) ?? 0
-  const roundedRemainder =
-    smallerUnit.id === "cup"
-      ? roundQuantity(remainder, smallerUnit)
-      : Math.max(1, Math.round(remainder * 2)) / 2
+  const roundedRemainder = HALF_STEP_UNIT_IDS.includes(smallerUnit.id)
+    ? Math.max(1, Math.round(remainder * 2)) / 2
+    : roundQuantity(remainder, smallerUnit)
   return { value: mainValue, unit, remainder: { value: roundedRemainder, unit: smallerUnit } }
 }
 

@@ -14,7 +14,7 @@ const GLYPHS: Record<number, string> = {
 }
 const MAX_VALUE_WITH_EIGHTHS = 3
 const MIN_WHOLE_METRIC_VALUE = 20
-const MAX_WEIGHT_ERROR = 0.09
+const MAX_WEIGHT_ERROR = 0.06
 
 function roundMetric(value: number, unit: Unit): number {
   if (value >= MIN_WHOLE_METRIC_VALUE) return Math.round(value)

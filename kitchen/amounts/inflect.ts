@@ -19,6 +19,7 @@ const INVARIANT_NOUNS =
 /** The noun that agrees with the number comes before these: "2 legs of lamb". */
 const PREPOSITIONS = createWordSet("of with in on from")
 const ALTERNATIVE_SEPARATORS = createWordSet("or / ,")
+const ADJECTIVE_AS_NOUN_PATTERN = /\b(?:egg white|tart|tender|crisp)$/
 /** English plural rules do not apply to a name that has one of these words. */
 const FOREIGN_WORD_PATTERN = /^(?:de|di|du|del|der|van|mit|med|met|con|[dl]['’].+)$/
 
@@ -34,7 +35,7 @@ export function inflectWord(word: string, isPlural: boolean): string {
 }
 
 function findHeadNoun(words: readonly Token[]): Token | undefined {
-  if (words.at(-2)?.key === "egg" && words.at(-1)?.key === "white") return words.at(-1)
+  if (ADJECTIVE_AS_NOUN_PATTERN.test(words.map(({ key }) => key).join(" "))) return words.at(-1)
   return words
     .filter(({ key }) => key.length > 2 && !ADJECTIVES.has(key) && !/[^e]ed$/.test(key))
     .pop()

@@ -1,10 +1,9 @@
 import { isHeading } from "../recipe/sections"
-import { findAmounts, isCookwareSize } from "./findAmounts"
+import { findAmounts } from "./findAmounts"
 import { normalizeDecimals } from "./normalizeDecimals"
 import { isContainerSize, readSizedUnit } from "./readAmount"
 import { type AmountSource, type LineEdit, rewriteAmount } from "./rewriteAmount"
 import { tokenize } from "./tokenize"
-import { getUnitSize } from "./units"
 
 export interface LineSegment {
   text: string
@@ -41,7 +40,7 @@ function scaleAmount(source: AmountSource, factor: number): LineEdit[] {
   const { tokens, amount } = source
   if (factor === 1 || !(amount.value * factor > 0 && Number.isFinite(factor)))
     return markAmount(source)
-  if (getUnitSize(amount.unit) && isCookwareSize(tokens, amount)) return []
+
   const isItemSize = amount.isDimension || isContainerSize(tokens, amount)
   return isItemSize ? prefixCount(source, factor) : rewriteAmount(source, factor)
 }

@@ -20,6 +20,8 @@ const COMPOUND_WORDS = [
   "(?:five|seven|[57])[ -]spice",
   "(?:seven|7)[ -]?up",
   "1000 island",
+  "bone in",
+  "skin on",
   "0{2,3}",
 ].join("|")
 const WORD = `x(?=[\\d ])|${LETTER}+(?:['’-]${LETTER}+){0,8}`

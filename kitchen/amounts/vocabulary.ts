@@ -29,12 +29,16 @@ export const PREPARATION_ADVERBS = createWordSet(`coarsely diagonally finely fir
   loosely roughly slightly thickly thinly tightly very well`)
 
 /** Adjectives that cannot be a food's whole name, so the name continues after them. */
-export const ADJECTIVES = createWordSet(`black blanched bone-in boneless brown canned coarse cold
+export const ADJECTIVES: ReadonlySet<string> = new Set([
+  "bone in",
+  "skin on",
+  ...createWordSet(`black blanched bone-in boneless brown canned coarse cold
   creamy crisp crusty dark dried dry extra fine firm free-range fresh frozen full-fat golden green ground
   homemade hot lean leftover light low-fat low-sodium lukewarm mild natural neutral nonfat organic pink pitted
   plain purple quick raw red ripe roasted rustic salted seedless skin-on skinless skinned smoked smooth soft
   sour stale store-bought strong sweet sweetened tart tender unbleached uncooked unpeeled
-  unsalted unsweetened warm white whole yellow young`)
+  unsalted unsweetened warm white whole yellow young`),
+])
 
 export const COOKWARE_WORDS = createWordSet(`pan pans dish dishes skillet casserole ramekin ramekins
   mould moulds mold molds basin bowl saucepan tray springform`)

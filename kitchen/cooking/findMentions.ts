@@ -15,13 +15,15 @@ interface Match extends KeywordEntry {
 }
 
 const MAX_EXTENSION_WORD_COUNT = 4
+const GROUP_PRODUCT_PATTERN = /^(?:oil|stock|sauce|shortening)$/
 /** Phrases in which a food word names no ingredient: a verb, or a liquid from the cooking. */
 const NON_INGREDIENT_PATTERN = new RegExp(
   [
-    "(?:pan|its|their|any|the|accumulated|cooking) juices\\b",
+    "(?:pan|own|its|their|any|the|accumulated|cooking) juices\\b",
     "\\bcream (?=the\\b|together|butter|softened|until)",
     "\\b(?:pasta|cooking|salted|running|simmering|soaking|excess|(?:pot|pan|bowl|plenty) of(?: [a-z]{1,10})?|under(?: [a-z]{1,10})?) water\\b",
     "\\b(?:water|ice) bath\\b",
+    "\\b(?:and seed|(?:adjust|check|correct|for)(?: the)? seasonings?|vegetable (?:spray|brush))\\b",
   ].join("|"),
   "gi",
 )
@@ -37,8 +39,14 @@ function extendMatch(words: readonly string[], index: number, entry: KeywordEntr
 }
 
 /** False for a lone fragment, and for a word that is part of another food: "butter" in "peanut butter". */
-function namesIngredient(words: readonly string[], { rank, start, end }: Match): boolean {
+function namesIngredient(
+  words: readonly string[],
+  { ingredient, rank, start, end }: Match,
+): boolean {
   if (end - start > 1) return true
+  // The general word of "vegetable oil"  does not stand for a group of foods.
+  if (!ingredient.words.has(words[start]) && GROUP_PRODUCT_PATTERN.test(words[end] ?? ""))
+    return false
   return rank > RANK.fragment && !DISTINCT_FOOD_PATTERN.test(`${words[start - 1]} ${words[start]}`)
 }
 

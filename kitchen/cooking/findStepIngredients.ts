@@ -1,7 +1,7 @@
 import { createWordSet } from "../amounts/vocabulary"
 import { listContentLines, type SectionLine } from "../recipe/sections"
 import { findMentions, type Mention } from "./findMentions"
-import { FUNCTION_WORDS } from "./foodWords"
+import { DRY_INGREDIENT_PATTERN, FUNCTION_WORDS } from "./foodWords"
 import { indexIngredients } from "./indexIngredients"
 import { listWords } from "./listWords"
 
@@ -14,9 +14,9 @@ const INLINE_HEADING_PATTERN =
 const SECTION_REFERENCE_PATTERN =
   /\bingredients for the ([a-z]{1,20})|\b([a-z]{1,20}) ingredients\b(?! for the)/gi
 const ALL_INGREDIENTS_PATTERN =
-  /\ball (?:of )?(?:the )?ingredients\b(?![^.]{0,40}\b(?:except|but|apart)\b| (?:are|have))/i
+  /\ball (?:of )?(?:the )?ingredients\b(?! (?:are|have))|\bingredients,? (?:except|apart)/i
 const REMAINING_INGREDIENTS_PATTERN =
-  /\b(?:remaining|rest of the|all(?: the)? other) ingredients\b|\bingredients,? (?:except|apart)/i
+  /\b(?:remaining|rest of the|all(?: the)? other) ingredients\b/i
 
 function listHeadingWords(heading: string): string[] {
   return listWords(heading).filter(
@@ -45,13 +45,25 @@ function selectOwnSection(lines: SectionLine[], step: SectionLine): SectionLine[
   return lines.some(({ heading }) => heading) ? selectByHeading(lines, getStepTopic(step)) : lines
 }
 
-/** The lines that a step names as a group: "the sauce ingredients", "all the ingredients". */
+/** The lines that a step names by their heading: "the sauce ingredients". */
 function findReferencedSections(step: SectionLine, lines: SectionLine[]): SectionLine[] {
-  const namedLines = [...step.text.matchAll(SECTION_REFERENCE_PATTERN)].flatMap((match) =>
+  return [...step.text.matchAll(SECTION_REFERENCE_PATTERN)].flatMap((match) =>
     selectByHeading(lines, match[1] ?? match[2]),
   )
-  if (namedLines.length > 0 || !ALL_INGREDIENTS_PATTERN.test(step.text)) return namedLines
-  return selectOwnSection(lines, step)
+}
+
+/** Those of the `unusedLines` that are meant by "all the ingredients" or "the dry ingredients". */
+function findGroupLines(
+  step: SectionLine,
+  unusedLines: SectionLine[],
+  mentionedLines: SectionLine[],
+): SectionLine[] {
+  if (ALL_INGREDIENTS_PATTERN.test(step.text)) return selectOwnSection(unusedLines, step)
+  // Once a step has named the flour, the recipe lists its dry ingredients itself.
+  const hasFlour = (lines: SectionLine[]): boolean => lines.some(({ text }) => /flour/i.test(text))
+  if (!/\bdry ingredients\b/i.test(step.text) || !hasFlour(unusedLines) || hasFlour(mentionedLines))
+    return []
+  return selectOwnSection(unusedLines, step).filter(({ text }) => DRY_INGREDIENT_PATTERN.test(text))
 }
 
 /** Narrows an ambiguous mention by the headings, and keeps every candidate where they do not decide. */
@@ -69,6 +81,7 @@ function findImpliedLines(
   unnamedLines: SectionLine[],
 ): SectionLine[] {
   if (REMAINING_INGREDIENTS_PATTERN.test(step.text)) return selectOwnSection(unnamedLines, step)
+
   const alternativeIndexes = new Set(
     mentions.flatMap(({ alternatives }) => alternatives.map(({ index }) => index)),
   )
@@ -82,17 +95,18 @@ export function findStepIngredients(
 ): number[][] {
   const lines = listContentLines(ingredients)
   const entriesByKeyword = indexIngredients(lines)
+  const namedIndexes = new Set<number>()
   const readings = listContentLines(steps).map((step) => {
     const mentions = findMentions(step.text, entriesByKeyword)
-    const namedLines = [
-      ...mentions.flatMap((mention) => resolveMention(mention, step)),
-      ...findReferencedSections(step, lines),
-    ]
+    const mentionedLines = mentions.flatMap((mention) => resolveMention(mention, step))
+    const unusedLines = lines.filter(({ index }) => !namedIndexes.has(index))
+    const sectionLines = findReferencedSections(step, lines)
+    const groupLines =
+      sectionLines.length > 0 ? sectionLines : findGroupLines(step, unusedLines, mentionedLines)
+    const namedLines = [...mentionedLines, ...groupLines]
+    for (const { index } of namedLines) namedIndexes.add(index)
     return { step, mentions, namedLines }
   })
-  const namedIndexes = new Set(
-    readings.flatMap(({ namedLines }) => namedLines.map(({ index }) => index)),
-  )
   const unnamedLines = lines.filter(({ index }) => !namedIndexes.has(index))
 
   const indexesByStep = steps.map((): number[] => [])

@@ -52,7 +52,7 @@ function skipUpperBound(tokens: readonly Token[], index: number): number {
   const isBetween =
     getToken(tokens, index).key === "and" && getToken(tokens, index - 2).key === "between"
   const numberIndex = isBetween ? index + 1 : skipWords(tokens, index, RANGE_SEPARATORS)
-  return numberIndex > index && getToken(tokens, numberIndex).kind === "number"
+  return numberIndex > index && getToken(tokens, numberIndex).value > tokens[index - 1].value
     ? numberIndex + 1
     : index
 }

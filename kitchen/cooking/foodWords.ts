@@ -6,7 +6,7 @@ import { createWordSet } from "../amounts/vocabulary"
 export const PART_WORDS =
   createWordSet(`breast thigh leg wing drumstick fillet filet steak chop loin
   tenderloin shoulder roast cutlet shank mince meat half leaf sprig clove stalk stick rib bulb head
-  floret kernel piece slice wedge chunk cube strip spear root pod sheet ring round heart cheese garnish segment`)
+  floret kernel piece slice wedge chunk cube strip spear root pod sheet ring round heart cheese garnish segment blend crumble`)
 
 /** Products of a food, which a step may call by that food: "vanilla" for "vanilla extract". */
 export const PRODUCT_WORDS =
@@ -26,11 +26,11 @@ export const NON_NAMING_WORDS = createWordSet(`baking cooking bread cake pastry 
   top center food dish pan pot oven room temperature boiling stir fry roll spring mixed seasoning spice
   sauce dough whipping dipping serving garnish cookie sandwich burger taco breakfast stew no non not
   other any more your favorite best real pure regular reduced added left over rolled blend mix part
-  cheese steak roast slice leaf fat juice powder liquid smoke grill crust bite bowl powdered meat cook boil bake easy`)
+  cheese steak roast slice leaf fat juice powder liquid smoke grill crust bite bowl powdered meat cook boil bake easy olive`)
 
 /** The last word of each of these more likely means another line: "butter" is not "peanut butter". */
 export const DISTINCT_FOOD_PATTERN =
-  /(?:(?:cream|cottage) cheese|(?:peanut|almond|nut) butter|(?:sour|ice) cream|(?:powdered|brown) sugar|sesame oil|sweet potato|scallion onion)$/
+  /(?:(?:cream|cottage) cheese|(?:peanut|almond|nut) butter|(?:sour|ice) cream|(?:powdered|brown) sugar|(?:celery|garlic) salt|sesame oil|sweet potato|scallion onion)$/
 
 /** A meat names any cut of itself, but not a flavoring that is made from it. */
 export const MEAT_WORDS = createWordSet("beef chicken pork lamb turkey veal duck")
@@ -47,7 +47,7 @@ export const DESCRIBED_NOUNS =
 export const MADE_SAUCE_PATTERN =
   /^(?:meat|tomato|cheese|cream|butter|chocolate|lemon|garlic|mushroom|yogurt|wine) (?:sauce|stock)$/
 
-export const FUNCTION_WORDS = createWordSet("a an the of and or in on with for to from i it")
+export const FUNCTION_WORDS = createWordSet("a an the of and or in on with for to from i it both")
 
 /** Each key is replaced by its value, so that either word matches the other. */
 export const SYNONYMS = new Map(
@@ -66,11 +66,19 @@ export const SYNONYMS = new Map(
     filet: "fillet",
     veggie: "vegetable",
     bbq: "barbecue",
+    parm: "parmesan",
   }),
 )
 
+export const DRY_INGREDIENT_PATTERN =
+  /\b(?:flour|baking|bicarbonate|soda|salt|sugar|cocoa|oats|cornmeal|cinnamon|nutmeg|allspice|spice|ground (?:ginger|cloves))\b/i
+
 const PASTA = `spaghetti linguine fettuccine tagliatelle pappardelle penne rigatoni fusilli farfalle
   macaroni orzo ziti rotini bucatini orecchiette ditalini tortellini ravioli lasagna lasagne noodle pasta`
+
+const SPICES = `cumin paprika turmeric cinnamon nutmeg allspice cardamom cayenne masala ground_coriander
+  ground_ginger ground_clove chili_powder curry_powder garlic_powder onion_powder mustard_seed
+  celery_seed cumin_seed coriander_seed fennel_seed`
 
 /** A step may use the general word for a food: "pasta" for "linguine". "_" joins a two-word member. */
 export const FOOD_GROUPS = Object.entries({
@@ -79,13 +87,17 @@ export const FOOD_GROUPS = Object.entries({
   cheese: `cheddar parmesan reggiano mozzarella gruyere feta pecorino romano provolone gouda fontina
     asiago ricotta brie halloumi jack cotija queso paneer manchego emmental`,
   meat: "beef pork lamb veal venison steak brisket mince chuck",
-  beef: "beef chuck brisket sirloin ribeye",
+  beef: "beef chuck brisket sirloin ribeye round_roast rump_roast",
   fish: "salmon cod haddock halibut tilapia trout bass snapper mackerel tuna sole hake swordfish monkfish catfish pollock flounder",
   nut: "almond walnut pecan hazelnut cashew pistachio peanut macadamia",
   berry: "strawberry blueberry raspberry blackberry cranberry",
   herb: "parsley basil thyme rosemary oregano dill mint sage tarragon chive",
-  spice:
-    "cumin paprika turmeric cinnamon nutmeg allspice cardamom cayenne masala ground_coriander ground_ginger ground_clove chili_powder curry_powder garlic_powder onion_powder",
+  spice: SPICES,
+  seasoning: SPICES,
+  vegetable: `carrot celery broccoli cauliflower zucchini eggplant parsnip leek radish cucumber
+    asparagus bell_capsicum green_bean`,
+  steak: "sirloin ribeye",
+  dressing: "vinaigrette",
   sweetener: "syrup honey sugar stevia",
   bread: "baguette ciabatta sourdough brioche",
 }).map(([groupWord, members]) => ({ groupWord, members: createWordSet(members) }))

@@ -96,7 +96,7 @@ function listFoods(line: string): string[][] {
     .filter((part) => !COMMENT_PATTERN.test(part))
     .map((part) => parseLine(part).name)
   return [name, ...otherNames].flatMap((foodName) => {
-    const [mainName] = listWords(foodName)
+    const [mainName] = listWords(foodName.replace(/\b(?:bone.in|skin.on|shell.on|tail.on)\b/gi, ""))
       .join(" ")
       .split(/ (?:in|with|on|of (?:your )?choice)\b/)
     return mainName.split(/ (?:and|or|from|[,/&]) /).map((food) => food.split(" "))

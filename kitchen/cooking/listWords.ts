@@ -10,7 +10,9 @@ const CANONICAL_SPELLINGS: [RegExp, string][] = [
   [/\b(?:green|spring) onion/g, "scallion onion"],
   [/\b(salt(?:,? and| ?[,&/]) ?|(?:black|white|ground|cracked) )pepper\b/g, "$1peppercorn"],
   [/\b(?:icing|powder|confectioner'?s?'?) sugar/g, "powdered sugar"],
+  [/\bghee\b/g, "clarified butter"],
   [/\bpeppers\b/g, "capsicum"],
+  [/\bbell pepper\b/g, "bell capsicum"],
 ]
 
 /** The folded, singular words of `text`, with its punctuation marks as words of their own. */

@@ -6,6 +6,7 @@ test.each([
   ["cre\u0300me", "crème"],
   ["\ufb02our, sif\u00adted", "flour, sifted"],
   ["3½ tsp", "3½ tsp"],
+  ["1\u200b1/2 cups", "1 1/2 cups"],
 ])("tidyLine(%j) is %j", (line, expected) => {
   expect(tidyLine(line)).toBe(expected)
 })

@@ -2,6 +2,8 @@ export const LINE_BREAK_PATTERN = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/
 // U+200C and U+200D stay, because Persian words and emoji sequences need them.
 const INVISIBLE_PATTERN =
   /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffc]/g
+// Deleting a zero-width space between "1" and "1/2" would change the amount.
+const HIDDEN_DIGIT_GAP_PATTERN = /(\d)[\u200b\u2060-\u2064](?=\d[/⁄])/g
 const LIGATURE_PATTERN = /[\ufb00-\ufb06]/g
 // The private-use range holds the Symbol and Wingdings bullets of text copied from Word.
 const BULLET_PATTERN =
@@ -29,6 +31,7 @@ const CONTINUATION_WORD_PATTERN = /^(?:or|and|at|for|until|till|per|more|longer|
 /** Normalises to NFC, removes invisible characters and collapses whitespace to single spaces. */
 export function tidyLine(line: string): string {
   return line
+    .replace(HIDDEN_DIGIT_GAP_PATTERN, "$1 ")
     .replace(INVISIBLE_PATTERN, "")
     .replace(LIGATURE_PATTERN, (ligature) => ligature.normalize("NFKC"))
     .normalize("NFC")

@@ -186,10 +186,10 @@ export function classifyLine(line: string): LineKind {
     : classifyStatement(fullText, text, words)
 }
 
-/** Removes a list number, but not the amount of "2 - eggs". */
+/** Removes a list number, but not the amount of "2 - eggs" or "(2) 14 oz cans". */
 export function stripListNumber(line: string): string {
   const text = stripStepNumber(line)
-  const isAmount = /^\d+ ?[:–—-]/.test(line) && !isSentenceKind(classifyLine(text))
+  const isAmount = /^\d+ ?[:–—-]|^\(\d/.test(line) && !isSentenceKind(classifyLine(text))
   return isAmount ? line : text
 }
 

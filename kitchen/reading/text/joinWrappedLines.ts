@@ -2,13 +2,14 @@ import { endsSentence } from "../cleanLines"
 import { isSentenceKind, startsWithAmount } from "./classifyLine"
 import { isUpperCase, startsLowerCase } from "./letterCase"
 import { getLineKind, type TextLine } from "./textLines"
+import { FOOD_WORDS, countWords, listWords } from "./vocabulary"
 
 const MIN_WRAP_WIDTH = 24
 const MAX_WRAP_WIDTH = 130
 // Text set in a proportional font wraps at a varying number of characters.
 const WIDTH_TOLERANCE = 0.85
 const DANGLING_WORD_PATTERN =
-  / (?:a|an|the|and|or|of|to|for|with|into|at|until|about|plus|from|gas|gas mark|&)$/
+  / (?:a|an|the|and|or|of|to|for|with|into|at|until|about|plus|from|then|such as|gas|gas mark|&)$/
 
 /** A line break between `last` and `next`, in the item that starts at `first`. */
 interface LineBreak {
@@ -19,13 +20,17 @@ interface LineBreak {
   isFull: boolean
 }
 
+function hasOpenParenthesis(text: string): boolean {
+  return text.lastIndexOf("(") > text.lastIndexOf(")")
+}
+
 /** True when the grammar of `last` requires `next`: a dangling word, hyphen or parenthesis. */
 function isUnfinished(last: TextLine, next: TextLine): boolean {
   const text = isUpperCase(last.text) ? last.text.toLowerCase() : last.text
   return (
     DANGLING_WORD_PATTERN.test(text) ||
     /\p{L}-$/u.test(text) ||
-    (text.lastIndexOf("(") > text.lastIndexOf(")") && /^[^(]*\)/.test(next.text))
+    (hasOpenParenthesis(text) && /^[^(]*\)/.test(next.text))
   )
 }
 
@@ -62,12 +67,14 @@ function reachesWrapWidth(last: TextLine, next: TextLine, wrapWidth: number): bo
 }
 
 function continuesIngredient({ first, last, next, isFull }: LineBreak): boolean {
-  if (/^\(.*\)$/.test(next.text)) return true
+  if (/^\(.*\)$/.test(next.text) || (isFull && hasOpenParenthesis(last.text))) return true
   if (startsWithAmount(next.text) || !startsLowerCase(next.text)) return false
   const endsWithComma = last.text.endsWith(",")
-  if (first.marker) return isFull || endsWithComma
-  if (next.kind === "food" || next.kind === "unmeasured") return false
-  return endsWithComma || (isFull && next.kind === "phrase")
+  const namesFood = countWords(listWords(next.text), FOOD_WORDS) > 0
+  if (first.marker || (!namesFood && !endsSentence(next.text))) return isFull || endsWithComma
+  // A food on the next line is a new ingredient when this line already ends in one.
+  const endsWithFood = countWords(listWords(last.text).slice(-1), FOOD_WORDS) > 0
+  return isFull && (endsWithComma || (!endsWithFood && next.kind !== "unmeasured"))
 }
 
 function isContinuation(lineBreak: LineBreak): boolean {
@@ -80,9 +87,10 @@ function isContinuation(lineBreak: LineBreak): boolean {
   if (first.kind === "aside" || ["label", "detail", "aside"].includes(next.kind)) {
     return isFull && isMidSentence && !/^(?:http|www)/.test(next.text)
   }
-  if (startsWithAmount(first.text) && first.marker !== "number") {
+  if (startsWithAmount(first.text) && first.marker !== "number")
     return continuesIngredient(lineBreak)
-  }
+  if (first === last && first.kind === "unmeasured" && next.kind === "instruction")
+    return isFull && isMidSentence
   if (endsSentence(last.text) || last.text.endsWith(":")) return isFull && next.kind !== "measured"
   if (first !== last) return isFull || isMidSentence
   if (first.kind !== "conversation" && isSentenceKind(first.kind)) {

@@ -13,6 +13,10 @@ const RECIPE = `Thin Pancakes\n\n${LIST}\n\n${METHOD}`
 describe("layouts", () => {
   test.each([
     ["labels", `Thin Pancakes\nIngredients:\n${LIST}\nMETHOD\n${METHOD}`],
+    [
+      "bold labels within lines",
+      `Thin Pancakes\n**Ingredients:** ${PANCAKES.ingredients.join(" ")}\n**Method:** ${PANCAKES.steps.join(" ")}`,
+    ],
     ["labels as tabs", `Thin Pancakes\nIngredients\nMethod\n${LIST}\n${METHOD}`],
     ["only an ingredients label", `Thin Pancakes\nYou will need\n${LIST}\n${METHOD}`],
     ["no labels or blank lines", `Thin Pancakes\n${LIST}\n${METHOD}`],
@@ -120,6 +124,11 @@ describe("titles", () => {
 describe("ingredients", () => {
   test.each([
     ["without amounts", "bread\ntomatoes\nolive oil", ["bread", "tomatoes", "olive oil"]],
+    [
+      "with a count in parentheses",
+      "(2) 14 oz cans beans\n1 onion",
+      ["(2) 14 oz cans beans", "1 onion"],
+    ],
     ["in a numbered list", "1. 2 eggs\n2. 1 cup milk", ["2 eggs", "1 cup milk"]],
     ["with a dash after the amount", "2 - eggs\n1 - cup milk", ["2 - eggs", "1 - cup milk"]],
     [
@@ -145,6 +154,20 @@ describe("ingredients", () => {
     })
   })
 
+  test("joins ingredients that wrap at the same width as the method", () => {
+    const draft = readText(`8 oz stoneground wholemeal
+flour
+2 tablespoons soft brown sugar
+olive oil
+Stir the flour and the sugar
+together with some of the oil.`)
+    expect(draft.ingredients).toEqual([
+      "8 oz stoneground wholemeal flour",
+      "2 tablespoons soft brown sugar",
+      "olive oil",
+    ])
+  })
+
   test("collects the ingredients of components that each have a method", () => {
     const draft = readText(
       "Sponge\n4 eggs\n8 oz flour\nBeat and bake.\nFor the filling\n5 fl oz cream\nWhip it.",
@@ -164,7 +187,11 @@ describe("ingredients", () => {
 describe("steps", () => {
   test.each([
     ["before an amount", "Beat the butter and the sugar until pale, then add\n2 eggs at a time."],
-    ["before a number and a full stop", "Heat the oven to gas mark\n4. Grease a tin."],
+    [
+      "before a number that continues no list",
+      "Put the dough in the mixer and knead it well on speed\n3. Leave to rise.",
+    ],
+    ["before a gas mark", "Heat the oven to gas mark\n4. Grease a tin."],
     [
       "before a capital",
       "Bring the milk slowly to the boil, and then stir in\nthe cream, a little grated nutmeg and some finest\nParmesan cheese.",
@@ -206,6 +233,16 @@ describe("other fields", () => {
   ])("%j gives the source link %s", (line, sourceUrl) => {
     expect(readText(`${RECIPE}\n${line}`).sourceUrl).toBe(sourceUrl)
   })
+
+  test.each(["Ingredients (serves 4)", "Ingredients: for 4 people"])(
+    "reads the servings in %j",
+    (label) => {
+      expect(readText(`Thin Pancakes\n${label}\n${LIST}\n${METHOD}`)).toEqual({
+        ...PANCAKES,
+        servings: 4,
+      })
+    },
+  )
 
   test("puts a notes section in the notes, imperatives included", () => {
     expect(readText(`${RECIPE}\nNotes\nFreeze in pairs.`)).toEqual({

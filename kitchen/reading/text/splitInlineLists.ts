@@ -8,6 +8,7 @@ import { FOOD_WORDS, countWords, listWords } from "./vocabulary"
 const MIN_INLINE_ITEM_COUNT = 3
 const INLINE_LABEL_PATTERN =
   /(?:^| )((?:ingredients|(?:what )?you(?:['’]ll| will)? need|instructions|directions|method|steps|notes) ?:)/i
+const BOLD_LABEL_PATTERN = /^\*\*([^*]{1,20})\*\*(?=:? )/
 const INLINE_BULLET_PATTERN = / ?[•▢☐▪●✅] ?/
 const NAME_PREFIX_PATTERN = /^\D{1,60}[:\p{Extended_Pictographic}] ?(?=\d)/u
 const PREPARATION_PATTERN = /^(?:\w+(?:ed|ly)|beaten|cut|to|for|at|plus|about|or|such|like|if)\b/i
@@ -84,13 +85,17 @@ function splitMarkedList(text: string): string[] {
 
 /** Splits the text that follows a section label on the same line. */
 function splitSectionText(label: string, text: string): string[] {
+  if (parseDetails(text)) return [text]
   if (/^[*-]/.test(text)) return text.split(/ (?=[*-])/)
   const items = splitMarkedList(text)
   if (items.length > 1 || getSectionKind(label) !== "ingredients") return items
   const [list = "", ...sentences] = splitSentences(text)
   const ingredients = splitIngredientList(list)
-  const unseparated = list.replace(/(\p{L}{3}) (?=[\d¼-¾⅐-⅞])/gu, "$1\n").split("\n")
-  return [...(ingredients.length > 1 ? ingredients : unseparated), sentences.join(" ")]
+  const amountLedParts = list.replace(/(\p{L}{3}) (?=[\d¼-¾⅐-⅞])/gu, "$1\n").split("\n")
+  return [
+    ...(ingredients.length === 1 && startsWithAmount(list) ? amountLedParts : ingredients),
+    sentences.join(" "),
+  ]
 }
 
 /** Splits a line that holds several labels or list items, as in a caption without line breaks. */
@@ -98,7 +103,7 @@ export function splitInlineLists(line: string): string[] {
   if (parseDetails(line)) return [line]
   const hashtagIndex = line.search(/ #\p{L}[^\s#]*(?: ?#|$)/u)
   const textEndIndex = hashtagIndex < 0 || line.startsWith("#") ? line.length : hashtagIndex
-  const text = line.slice(0, textEndIndex)
+  const text = line.slice(0, textEndIndex).replace(BOLD_LABEL_PATTERN, "$1")
   const [leadingText, ...parts] = text.split(INLINE_LABEL_PATTERN).map((part) => part.trim())
   // "Mix the dry ingredients: …" and "Oven method: …" hold no label.
   const followsWord = /[\p{L}\d)]$/u.test(leadingText)

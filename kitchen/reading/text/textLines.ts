@@ -32,6 +32,7 @@ type SourceLine = MarkedText & { width: number; precedingBlankCount: number }
 
 const EMOJI_BULLET_PATTERN =
   /^(?![©®™])(?:[\p{Extended_Pictographic}\p{Emoji_Modifier}][\ufe0f\u200d ]{0,2}){1,8}/u
+const MIN_WRAPPED_LINE_LENGTH = 50
 const BARE_AMOUNT_PATTERN = new RegExp(`^${NUMBER_SOURCE}(?: ?(\\p{L}+)\\.?)?$`, "u")
 
 function parseMarker(line: string): MarkedText {
@@ -57,17 +58,29 @@ function splitColumns(rawLine: string): string[] {
   return cells.length > 1 && cells.every(isCompleteIngredient) ? cells : [tidyLine(rawLine)]
 }
 
+/** True when the number that starts `line` ends the sentence above it, and numbers no list item. */
+function startsWithWrappedNumber(line: string, lineAbove: string, lastListNumber: number): boolean {
+  if (!/^\d+[.)]/.test(line)) return false
+  const number = parseInt(line, 10)
+  const breaksSequence = number !== 1 && number !== lastListNumber + 1
+  const isMidSentence = lineAbove.length >= MIN_WRAPPED_LINE_LENGTH && /\p{L}$/u.test(lineAbove)
+  return expectsNumber(lineAbove) || (breaksSequence && isMidSentence)
+}
+
 function listSourceLines(text: string): SourceLine[] {
   const lines: SourceLine[] = []
   let precedingBlankCount = 0
+  let lastListNumber = 0
   const unquotedLines = text.split(LINE_BREAK_PATTERN).flatMap(splitColumns).map(stripQuoteMarks)
   for (const unquotedLine of stripSpeakerNames(unquotedLines)) {
     const line = stripChatPrefix(unquotedLine)
     if (!line || line !== unquotedLine) precedingBlankCount++
     for (const item of splitInlineLists(line)) {
-      const isWrappedNumber =
-        precedingBlankCount === 0 && /^\d/.test(item) && expectsNumber(lines.at(-1)?.text ?? "")
-      const markedText: MarkedText = isWrappedNumber ? { text: item } : parseMarker(item)
+      const lineAbove = precedingBlankCount === 0 ? (lines.at(-1)?.text ?? "") : ""
+      const markedText: MarkedText = startsWithWrappedNumber(item, lineAbove, lastListNumber)
+        ? { text: item }
+        : parseMarker(item)
+      if (markedText.marker === "number") lastListNumber = parseInt(item, 10)
       if (isGeneratedLine(markedText.text) || !(markedText.text || markedText.marker)) {
         precedingBlankCount++
       } else {

@@ -54,5 +54,7 @@ module.exports = defineConfig([
     },
   },
   { files: ["**/*.js"], languageOptions: { globals: globals.node } },
+  // Playwright reads a fixture's dependencies from its object pattern, which may be empty.
+  { files: ["test/browser/**"], rules: { "no-empty-pattern": "off" } },
   { files: ["test/phone/**"], languageOptions: { globals: globals.jest } },
 ])

@@ -81,3 +81,9 @@ export function fitDraftToLimits(draft: Draft): Draft {
     needsReview: Boolean(draft.needsReview) || overflow.length > 0,
   }
 }
+
+export function getDraftTextLength(draft: Draft): number {
+  const { title, ingredients, steps, notes, yieldText, sourceUrl } = draft
+  const texts = [title, notes, yieldText, sourceUrl, ingredients, steps].flat()
+  return texts.reduce((length: number, text) => length + (text?.length ?? 0), 0)
+}

@@ -7,3 +7,6 @@ export const MAX_SERVINGS = 50
 export function isValidServings(value: unknown): value is number {
   return Number.isInteger(value) && Number(value) >= MIN_SERVINGS && Number(value) <= MAX_SERVINGS
 }
+
+/** All of a recipe's text. It keeps a record, with earlier versions, under Android's 2 MB read limit. */
+export const MAX_RECIPE_TEXT_LENGTH = 100_000

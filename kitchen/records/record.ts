@@ -127,3 +127,13 @@ export function getRecordStateKey(record: VersionedRecord<unknown>): string {
   const revs = record.versions.map((version) => version.rev).sort()
   return JSON.stringify([revs, [...record.replaced].sort(), record.lastCookedAt ?? null])
 }
+
+/** The current version of each record that is not deleted, with the record's id. */
+export function listCurrentVersions<Fields>(
+  records: Iterable<VersionedRecord<Fields>>,
+): (LiveVersion<Fields> & { id: string })[] {
+  return [...records].flatMap((record) => {
+    const version = getCurrentVersion(record)
+    return version ? [{ ...version, id: record.id }] : []
+  })
+}

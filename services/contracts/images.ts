@@ -38,3 +38,15 @@ export interface ImageStore {
   /** Reports each image that `writeImageBytes` has stored. */
   subscribeToWrites(listener: (imageRef: string) => void): Unsubscribe
 }
+
+/** Scales `size` down, never up, so that its longer side is at most `maxDimension`. */
+export function fitDimensions(
+  size: { width: number; height: number },
+  maxDimension: number,
+): { width: number; height: number } {
+  const scale = Math.min(1, maxDimension / Math.max(size.width, size.height))
+  return {
+    width: Math.max(1, Math.round(size.width * scale)),
+    height: Math.max(1, Math.round(size.height * scale)),
+  }
+}

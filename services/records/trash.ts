@@ -56,6 +56,14 @@ function isTrashEntry(value: unknown): value is TrashEntry {
   )
 }
 
+export async function loadTrashEntry(
+  storage: KeyValueStorage,
+  recipeId: string,
+): Promise<TrashEntry | undefined> {
+  const value = parseJson(await storage.getItem(getTrashKey(recipeId)))
+  return isTrashEntry(value) ? value : undefined
+}
+
 /** Most recently deleted first. */
 export async function loadTrashEntries(storage: KeyValueStorage): Promise<TrashEntry[]> {
   const entries = await storage.listEntries(TRASH_KEY_PREFIX)

@@ -1,10 +1,8 @@
-import pLimit from "p-limit"
 import type { KeyValueStorage, StorageWrite } from "@/services/contracts/storage"
+import { createLockManager } from "@/services/events/createLockManager"
 
 /** In-memory storage. Set `writeError` to make every write reject with it. */
 export function createMemoryStorage(items = new Map<string, string>()) {
-  const locks = new Map<string, ReturnType<typeof pLimit>>()
-
   function applyWrites(writes: StorageWrite[]) {
     if (storage.writeError && writes.length > 0) throw storage.writeError
     for (const [key, value] of writes) {
@@ -21,10 +19,7 @@ export function createMemoryStorage(items = new Map<string, string>()) {
     updateItems: async (keys, computeWrites) =>
       applyWrites(computeWrites(keys.map((key) => items.get(key)))),
     subscribeToExternalWrites: () => () => {},
-    runExclusive: (lockName, task) => {
-      if (!locks.has(lockName)) locks.set(lockName, pLimit(1))
-      return locks.get(lockName)!(task)
-    },
+    runExclusive: createLockManager(),
   }
   return storage
 }

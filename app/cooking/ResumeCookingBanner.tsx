@@ -1,0 +1,3 @@
+export function ResumeCookingBanner(): null {
+  return null
+}

@@ -1,0 +1,101 @@
+import { Banner } from "@/components/Banner"
+import { Button } from "@/components/Button"
+import { FieldError } from "@/components/FieldError"
+import { Column, Row } from "@/components/Flex"
+import { Screen } from "@/components/Screen"
+import { showToast } from "@/components/Toasts"
+import { type RouteProps, useAppNavigation } from "@/hooks/useAppNavigation"
+import { useAsyncAction } from "@/hooks/useAsyncAction"
+import { useLayout } from "@/hooks/useLayout"
+import { useLeaveGuard } from "@/hooks/useLeaveGuard"
+import { t } from "@/i18n"
+import type { EditorValues } from "@/validators/editorValues"
+import type { ReactElement } from "react"
+import { FormProvider } from "react-hook-form"
+import { View, type ViewStyle } from "react-native"
+import { ScannedPagesPanel } from "../scan/ScannedPagesPanel"
+import { EditorFields } from "./EditorFields"
+import { useEditorSession } from "./useEditorSession"
+
+function Editor({ id }: { id: string }): ReactElement {
+  const navigation = useAppNavigation()
+  const { form, session, hasUnsavedChanges, saveValues, closeSession } = useEditorSession(id)
+  const { pages = [], message } = session
+  const isNew = !session.baseRev
+  const showsPagesBeside = useLayout().isWide && pages.length > 0
+  const releaseGuard = useLeaveGuard(
+    hasUnsavedChanges,
+    {
+      title: t("editor.discard.title"),
+      message: t("editor.discard.message"),
+      confirmLabel: t("editor.discard.confirm"),
+      cancelLabel: t("editor.discard.cancel"),
+      isDestructive: true,
+    },
+    closeSession,
+  )
+
+  async function saveAndLeave(values: EditorValues): Promise<void> {
+    if (!navigation.isFocused() || !(await saveValues(values))) return
+    releaseGuard()
+    showToast(t("editor.saved"))
+    if (isNew && !session.returnsToOpener) navigation.replace("Recipe", { id })
+    else navigation.goBack()
+  }
+  const [submitForm] = useAsyncAction(() => form.handleSubmit(saveAndLeave)())
+
+  const Container = showsPagesBeside ? Row : Column
+  return (
+    <Screen
+      title={t(isNew ? "editor.newTitle" : "editor.editTitle")}
+      leading="none"
+      width={showsPagesBeside ? "wide" : "reading"}
+      footer={
+        <>
+          {Object.keys(form.formState.errors).length > 0 && (
+            <View style={$errorSummary}>
+              <FieldError message={t("editor.errors.summary")} />
+            </View>
+          )}
+          <Button grows label={t("common.cancel")} onPress={navigation.goBack} />
+          <Button
+            grows
+            variant="primary"
+            icon="checkmark"
+            label={t("common.save")}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      {message ? <Banner message={message} /> : null}
+      {isNew && session.sourceType === "manual" && session.draft.title === "" && (
+        <Button
+          icon="clipboard-outline"
+          label={t("editor.pasteWhole")}
+          onPress={() => navigation.replace("PasteText")}
+        />
+      )}
+      <Container gap="lg" style={showsPagesBeside && $columns}>
+        {pages.length > 0 && (
+          <Column fills={showsPagesBeside}>
+            <ScannedPagesPanel pages={pages} />
+          </Column>
+        )}
+        <Column fills={showsPagesBeside} gap="lg">
+          <FormProvider {...form}>
+            <EditorFields pages={pages} />
+          </FormProvider>
+        </Column>
+      </Container>
+    </Screen>
+  )
+}
+
+export function EditorScreen({ route }: RouteProps<"Editor">): ReactElement {
+  return <Editor key={route.params.id} id={route.params.id} />
+}
+
+const $errorSummary: ViewStyle = { width: "100%" }
+
+const $columns: ViewStyle = { alignItems: "flex-start" }

@@ -1,0 +1,3 @@
+export function ExtensionSettings(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export function PantryScreen(): null {
+  return null
+}

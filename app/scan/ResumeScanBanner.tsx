@@ -1,0 +1,3 @@
+export function ResumeScanBanner(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export function SyncScheduler(): null {
+  return null
+}

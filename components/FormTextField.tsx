@@ -1,0 +1,35 @@
+import type { ReactElement } from "react"
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from "react-hook-form"
+import { TextField, type TextFieldProps } from "./TextField"
+
+interface FormTextFieldProps<Values extends FieldValues> extends TextFieldProps {
+  control: Control<Values>
+  name: FieldPathByValue<Values, string>
+}
+
+/** A `TextField` bound to one string value of a form, with that value's error beside it. */
+export function FormTextField<Values extends FieldValues>({
+  control,
+  name,
+  ...rest
+}: FormTextFieldProps<Values>): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name })
+  return (
+    <TextField
+      {...rest}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+    />
+  )
+}

@@ -1,0 +1,17 @@
+import { useNavigation } from "@react-navigation/native"
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from "@react-navigation/native-stack"
+
+/** Each area's `routes.ts` adds its screens to `ReactNavigation.RootParamList`. */
+export type RouteParams = {
+  [Name in keyof ReactNavigation.RootParamList]: ReactNavigation.RootParamList[Name]
+}
+
+export type RouteProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>
+export type AppNavigation = NativeStackNavigationProp<RouteParams>
+
+export function useAppNavigation(): AppNavigation {
+  return useNavigation<AppNavigation>()
+}

@@ -1,0 +1,8 @@
+export const add = {
+  title: "Add a recipe",
+  manual: { label: "Type it in", help: "Write it out, or paste it from a message" },
+  photo: { label: "From a Photo", help: "A card, a clipping or a page of a book" },
+  scan: { label: "Scan a Stack", help: "Many cards or pages in one go" },
+  video: { label: "From a Video link", help: "A cooking video that you liked" },
+  web: { label: "From a Web link", help: "Just the recipe, without the adverts" },
+} as const

@@ -1,0 +1,6 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import "intl-pluralrules"
+import { startApp } from "@/app/startApp"
+import { createNativeServices } from "@/services/native"
+
+startApp(createNativeServices())

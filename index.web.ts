@@ -1,0 +1,4 @@
+import { startApp } from "@/app/startApp"
+import { createBrowserServices } from "@/services/browser"
+
+startApp(createBrowserServices())

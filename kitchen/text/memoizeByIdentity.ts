@@ -1,0 +1,14 @@
+/** Caches the result for each argument object, for as long as that object is alive. */
+export function memoizeByIdentity<Key extends object, Value>(
+  computeValue: (key: Key) => Value,
+): (key: Key) => Value {
+  const cache = new WeakMap<Key, Value>()
+  return (key) => {
+    let value = cache.get(key)
+    if (value === undefined) {
+      value = computeValue(key)
+      cache.set(key, value)
+    }
+    return value
+  }
+}

@@ -1,0 +1,16 @@
+import { cp, rm } from "node:fs/promises"
+import { resolveFromRoot } from "../support/paths"
+import { buildRecognizerAssets } from "./recognizerAssets"
+
+export const DEV_PUBLIC_DIRECTORY = resolveFromRoot("dev/public")
+const WEB_ICON_NAMES = ["favicon.png", "web-192.png", "web-512.png", "web-maskable-512.png"]
+
+/** Generates `public/vendor`, and copies `public` to the dev project, where Expo refuses a link. */
+export async function preparePublicDirectories(): Promise<void> {
+  await buildRecognizerAssets(resolveFromRoot("public/vendor/recognizer"))
+  for (const name of WEB_ICON_NAMES) {
+    await cp(resolveFromRoot("assets/icons", name), resolveFromRoot("public/vendor/icons", name))
+  }
+  await rm(DEV_PUBLIC_DIRECTORY, { recursive: true, force: true })
+  await cp(resolveFromRoot("public"), DEV_PUBLIC_DIRECTORY, { recursive: true })
+}

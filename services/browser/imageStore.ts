@@ -1,0 +1,90 @@
+import { formatDigest } from "@/kitchen/text/hashContent"
+import { openDB } from "idb"
+import {
+  type ImageInput,
+  type ImageSize,
+  type ImageStore,
+  MAX_IMAGE_DIMENSION,
+  THUMBNAIL_DIMENSION,
+} from "../contracts/images"
+import { attemptWrite } from "../contracts/storage"
+import { createEmitter } from "../events/createEmitter"
+import { encodeJpeg } from "./encodeJpeg"
+
+const DATABASE_NAME = "butterdish-images"
+
+function createBlob(bytes: Uint8Array, type?: string): Blob {
+  return new Blob([bytes as Uint8Array<ArrayBuffer>], { type })
+}
+
+async function readInput(input: ImageInput): Promise<Blob> {
+  return "bytes" in input ? createBlob(input.bytes) : (await fetch(input.uri)).blob()
+}
+
+export function createBrowserImageStore(): ImageStore {
+  const connection = openDB<Record<ImageSize, { key: string; value: Blob }>>(DATABASE_NAME, 1, {
+    upgrade(database) {
+      database.createObjectStore("full")
+      database.createObjectStore("thumbnail")
+    },
+  })
+  const writes = createEmitter<string>()
+  const channel = new BroadcastChannel(DATABASE_NAME)
+  channel.onmessage = (event: MessageEvent<string>) => writes.emit(event.data)
+
+  async function readBlob(imageRef: string, size: ImageSize): Promise<Blob | undefined> {
+    return (await connection).get(size, imageRef)
+  }
+
+  async function writeBlob(imageRef: string, blob: Blob): Promise<void> {
+    const database = await connection
+    const transaction = database.transaction("full", "readwrite", { durability: "strict" })
+    await Promise.all([transaction.store.put(blob, imageRef), transaction.done])
+  }
+
+  async function createThumbnail(imageRef: string): Promise<Blob | undefined> {
+    const fullBlob = await readBlob(imageRef, "full")
+    if (!fullBlob) return undefined
+    const { blob } = await encodeJpeg(fullBlob, THUMBNAIL_DIMENSION)
+    // The stored thumbnail is only a cache, so a failed write does not stop its display.
+    await attemptWrite(async () => (await connection).put("thumbnail", blob, imageRef))
+    return blob
+  }
+
+  return {
+    async importImage(input, rotation) {
+      const encoded = await readInput(input)
+        .then((source) => encodeJpeg(source, MAX_IMAGE_DIMENSION, rotation))
+        .catch(() => undefined)
+      if (!encoded) return { kind: "unreadable-image" }
+      const { blob, width, height } = encoded
+      const digest = await crypto.subtle.digest("SHA-256", await blob.arrayBuffer())
+      const imageRef = `${formatDigest(new Uint8Array(digest))}.jpg`
+      const result = await attemptWrite(() => writeBlob(imageRef, blob))
+      return result.kind === "ok" ? { kind: "ok", imageRef, width, height } : result
+    },
+    async writeImageBytes(imageRef, bytes) {
+      await writeBlob(imageRef, createBlob(bytes, "image/jpeg"))
+      writes.emit(imageRef)
+      channel.postMessage(imageRef)
+    },
+    async readImageBytes(imageRef) {
+      const blob = await readBlob(imageRef, "full")
+      return blob && new Uint8Array(await blob.arrayBuffer())
+    },
+    async openImage(imageRef, size) {
+      let blob = await readBlob(imageRef, size)
+      if (size === "thumbnail") blob ??= await createThumbnail(imageRef)
+      if (!blob) return undefined
+      const uri = URL.createObjectURL(blob)
+      return { uri, release: () => URL.revokeObjectURL(uri) }
+    },
+    listImageRefs: async () => (await (await connection).getAllKeys("full")) as string[],
+    async deleteImage(imageRef) {
+      const database = await connection
+      await database.delete("thumbnail", imageRef)
+      await database.delete("full", imageRef)
+    },
+    subscribeToWrites: writes.subscribe,
+  }
+}

@@ -1,0 +1,34 @@
+import type { Services } from "../contracts"
+import type { CoreServices } from "../contracts/core"
+import { clipboard } from "../expo/clipboard"
+import { imagePicker } from "../expo/imagePicker"
+import { system } from "../expo/system"
+import { createCookingServices } from "./cooking"
+import { createImportingServices } from "./importing"
+import { createOfflineServices } from "./offline"
+import { createScanServices } from "./scan"
+import { createSharingServices } from "./sharing"
+import { createSyncServices } from "./sync"
+import { createTransferServices } from "./transfer"
+import { createBrowserImageStore } from "./imageStore"
+import { createBrowserStorage } from "./storage"
+
+export function createBrowserServices(): Services {
+  const core: CoreServices = {
+    storage: createBrowserStorage(),
+    images: createBrowserImageStore(),
+    system,
+    imagePicker,
+    clipboard,
+  }
+  return {
+    ...core,
+    ...createCookingServices(core),
+    ...createImportingServices(core),
+    ...createOfflineServices(core),
+    ...createScanServices(core),
+    ...createSharingServices(core),
+    ...createSyncServices(core),
+    ...createTransferServices(core),
+  }
+}

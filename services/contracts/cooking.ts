@@ -1,0 +1,1 @@
+export type CookingServices = Record<never, never>

@@ -1,0 +1,1 @@
+export type ImportingServices = Record<never, never>

@@ -1,0 +1,18 @@
+import type { CoreServices } from "./core"
+import type { CookingServices } from "./cooking"
+import type { ImportingServices } from "./importing"
+import type { OfflineServices } from "./offline"
+import type { ScanServices } from "./scan"
+import type { SharingServices } from "./sharing"
+import type { SyncServices } from "./sync"
+import type { TransferServices } from "./transfer"
+
+/** Everything that an entry point hands to the app. */
+export type Services = CoreServices &
+  CookingServices &
+  ImportingServices &
+  OfflineServices &
+  ScanServices &
+  SharingServices &
+  SyncServices &
+  TransferServices

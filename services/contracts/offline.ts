@@ -1,0 +1,1 @@
+export type OfflineServices = Record<never, never>

@@ -1,0 +1,6 @@
+import type { CoreServices } from "../../contracts/core"
+import type { ImportingServices } from "../../contracts/importing"
+
+export function createImportingServices(_core: CoreServices): ImportingServices {
+  return {}
+}

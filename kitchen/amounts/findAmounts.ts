@@ -89,12 +89,11 @@ function isScalableMeasure(
   const keysBefore = listClauseKeys(tokens, measure.startIndex - 1, -1)
   const keysAfter = listClauseKeys(tokens, skipEquivalents(tokens, measure.endIndex), 1)
   if (keysBefore.includes("into") || keysAfter.includes("per")) return false
-  if (
-    isHyphenated(tokens, measure) ||
-    isContainerSize(tokens, measure) ||
-    isCookwareSize(tokens, measure)
-  )
-    return false
+  // A hyphen marks a size, as in "a 3-pound hen", but is only a habit in "1/4-cup water".
+  const isSize =
+    isHyphenated(tokens, measure) &&
+    (measure.value >= 1 || measure.unit?.kind === "weight" || ARTICLES.has(keysBefore[0]))
+  if (isSize || isContainerSize(tokens, measure) || isCookwareSize(tokens, measure)) return false
   if ([...keysBefore, ...keysAfter].some((key) => key.startsWith("total"))) return true
   const introduction = keysBefore.find((key) => !APPROXIMATION_WORDS.has(key)) ?? ""
   if (CONNECTORS.has(introduction) && introduction !== "of") return true
@@ -115,8 +114,8 @@ function isScalableCount(
   const keysBefore = listClauseKeys(tokens, count.startIndex - 1, -1)
   const keysAfter = listClauseKeys(tokens, count.endIndex, 1)
   if (keysBefore.some((key) => /^(?:into|each|notes?|pages?|steps?)$/.test(key))) return false
-  if (keysAfter.some((key) => GRADING_WORDS.has(key) || key === "each" || COOKWARE_WORDS.has(key)))
-    return false
+  if (keysAfter.slice(0, 3).includes("each")) return false
+  if (keysAfter.some((key) => GRADING_WORDS.has(key) || COOKWARE_WORDS.has(key))) return false
   if (count.value < 1 && keysAfter[0] === "of" && !count.unit) return false
   const introductionIndex = skipWords(tokens, count.startIndex - 1, APPROXIMATION_WORDS, -1)
   const introduction = getToken(tokens, introductionIndex).key

@@ -1,4 +1,4 @@
-import { attachUnit, type Measure, readMeasure } from "./readMeasure"
+import { attachUnit, createCount, type Measure, readMeasure } from "./readMeasure"
 import { getToken, isAttached, skipBrackets, skipWords, type Token } from "./tokenize"
 import { getUnitSize } from "./units"
 import {
@@ -41,16 +41,9 @@ export function skipEquivalents(tokens: readonly Token[], startIndex: number): n
 
 /** The counted unit that `measure` gives the size of, as a measure: the "tin" of "400g/14oz tin". */
 export function readSizedUnit(tokens: readonly Token[], measure: Measure): Measure {
-  const endIndex = skipEquivalents(tokens, measure.endIndex)
-  const item: Measure = {
-    ...measure,
-    value: 1,
-    maxValue: undefined,
-    unit: undefined,
-    isDimension: false,
-    endIndex,
-  }
-  attachUnit(tokens, item, endIndex)
+  const item = createCount(1, measure.startIndex, measure.numberEndIndex)
+  item.endIndex = skipEquivalents(tokens, measure.endIndex)
+  attachUnit(tokens, item, item.endIndex)
   return item
 }
 
@@ -161,17 +154,7 @@ export function readAmount(tokens: readonly Token[], index: number): Amount | un
   const { kind, key } = getToken(tokens, index)
   if (kind !== "number" && !ARTICLES.has(key)) return undefined
   let amount: Amount = readMeasure(tokens, index)
-  if (isCountAndSize(tokens, amount)) {
-    const endIndex = index + 1
-    amount = {
-      ...amount,
-      maxValue: undefined,
-      unit: undefined,
-      isDimension: false,
-      numberEndIndex: endIndex,
-      endIndex,
-    }
-  }
+  if (isCountAndSize(tokens, amount)) amount = createCount(amount.value, index, index + 1)
   if (!amount.isDimension && isLabelNumber(tokens, amount)) return undefined
   if (!amount.unit && !amount.isDimension) amount = readSizedCount(tokens, amount)
   return kind === "number" || isCountingArticle(tokens, amount) ? amount : undefined

@@ -60,6 +60,21 @@ export function isAbbreviation(key: string): boolean {
   return !/[aeiou]/.test(key) || /^(?:el|env|gals?|teasp|.*ozs?)$/.test(key)
 }
 
+/** A measure with no unit, for the number between `startIndex` and `endIndex`. */
+export function createCount(value: number, startIndex: number, endIndex: number): Measure {
+  return {
+    value,
+    maxValue: undefined,
+    unit: undefined,
+    isDimension: false,
+    startIndex,
+    numberEndIndex: endIndex,
+    separatorIndex: -1,
+    unitIndex: -1,
+    endIndex,
+  }
+}
+
 /** Extends `measure` with the unit at `index`, which may follow words such as "heaped". */
 export function attachUnit(tokens: readonly Token[], measure: Measure, index: number): void {
   let unitIndex = skipWords(tokens, index, UNIT_MODIFIERS)
@@ -103,17 +118,7 @@ function readTerm(tokens: readonly Token[], index: number): Measure {
       endIndex++
     if (ARTICLES.has(getToken(tokens, endIndex).key)) endIndex++
   }
-  const term: Measure = {
-    value,
-    maxValue: undefined,
-    unit: undefined,
-    isDimension: false,
-    startIndex: index,
-    numberEndIndex: endIndex,
-    separatorIndex: -1,
-    unitIndex: -1,
-    endIndex,
-  }
+  const term = createCount(value, index, endIndex)
   const unitIndex = DASHES.has(getToken(tokens, endIndex).key) ? endIndex + 1 : endIndex
   if (isDimensionUnit(tokens, unitIndex, value)) {
     return { ...term, isDimension: true, endIndex: unitIndex + 1 }

@@ -49,6 +49,8 @@ describe.each([
       ["2 tbsp juice (from 1 lime)", 2, "4 tbsp juice (from 2 limes)"],
       ["2 (15 oz) cans beans (3 cups)", 2, "4 (15 oz) cans beans (6 cups)"],
       ["1/2 cup + 2 tbsp oats", 2, "1¼ cups oats"],
+      ["1 tsp yeast in 1/4-cup water", 2, "2 tsp yeast in ½-cup water"],
+      ["1 lb pears (3 small, 5 oz each)", 2, "2 lb pears (6 small, 5 oz each)"],
       ["3–4 plums", 2, "6–8 plums"],
       ["1/4-1/2 cup oats", 0.5, "2-4 tbsp oats"],
       ["100g-150g oats", 2, "200g-300g oats"],

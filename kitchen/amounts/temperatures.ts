@@ -1,6 +1,6 @@
 import { parseNumber } from "./numbers"
 
-export type TemperatureScale = "F" | "C"
+type TemperatureScale = "F" | "C"
 
 /** A temperature or a range in a step. `start` and `end` are offsets in the step's text. */
 export interface Temperature {

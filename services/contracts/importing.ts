@@ -1,1 +1,5 @@
-export type ImportingServices = Record<never, never>
+import type { LinkFetcher } from "./links"
+
+export interface ImportingServices {
+  links: LinkFetcher
+}

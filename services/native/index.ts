@@ -24,7 +24,7 @@ export function createNativeServices(): Services {
   return {
     ...core,
     ...createCookingServices(core),
-    ...createImportingServices(core),
+    ...createImportingServices(),
     ...createOfflineServices(core),
     ...createScanServices(core),
     ...createSharingServices(core),

@@ -1,6 +1,6 @@
-import type { CoreServices } from "../../contracts/core"
 import type { ImportingServices } from "../../contracts/importing"
+import { browserLinkFetcher } from "./linkFetcher"
 
-export function createImportingServices(_core: CoreServices): ImportingServices {
-  return {}
+export function createImportingServices(): ImportingServices {
+  return { links: browserLinkFetcher }
 }

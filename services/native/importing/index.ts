@@ -1,6 +1,7 @@
-import type { CoreServices } from "../../contracts/core"
 import type { ImportingServices } from "../../contracts/importing"
+import { createDirectLinkFetcher } from "../../links/createDirectLinkFetcher"
 
-export function createImportingServices(_core: CoreServices): ImportingServices {
-  return {}
+export function createImportingServices(): ImportingServices {
+  // Expo installs its streaming implementation as the global `fetch`.
+  return { links: createDirectLinkFetcher(fetch) }
 }

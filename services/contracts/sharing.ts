@@ -1,1 +1,51 @@
-export type SharingServices = Record<never, never>
+import type { WriteChunk } from "@/kitchen/text/writeChunk"
+import type { WriteFailure } from "./storage"
+
+/** Only iOS reports that the print dialog was cancelled. */
+export type PrintResult = { kind: "ok" } | { kind: "cancelled" } | { kind: "failed" }
+
+export interface Printer {
+  /** Opens the system print dialog for a complete HTML document. */
+  printHtml(html: string): Promise<PrintResult>
+}
+
+export type TextShareResult =
+  { kind: "shared" } | { kind: "copied" } | { kind: "cancelled" } | { kind: "failed" }
+
+export type FileShareResult =
+  | { kind: "shared" }
+  /** A phone's share sheet has closed. It does not report whether the file was sent. */
+  | { kind: "sheet-closed" }
+  | { kind: "downloaded"; fileName: string }
+  /** The browser's user activation expired while the file was written. Call `retry` from a tap. */
+  | { kind: "needs-gesture"; retry(): Promise<FileShareResult> }
+  | { kind: "cancelled" }
+  | WriteFailure
+
+export interface OutgoingFile {
+  /** A result of `buildFileName`. */
+  name: string
+  mimeType: string
+  writeContent(write: WriteChunk<string | Uint8Array>): Promise<void>
+}
+
+export interface OutgoingDocument {
+  /** Any text. The file is named after it. */
+  title: string
+  writeHtml(write: WriteChunk): Promise<void>
+}
+
+export interface Sharing {
+  /** The type of file that `shareDocument` produces. */
+  documentFormat: "pdf" | "html"
+  /** Copies `text` to the clipboard where a browser cannot share it. Call it directly from a tap. */
+  shareText(text: string): Promise<TextShareResult>
+  /** Downloads the file where a browser cannot share it. */
+  shareFile(file: OutgoingFile): Promise<FileShareResult>
+  shareDocument(document: OutgoingDocument): Promise<FileShareResult>
+}
+
+export interface SharingServices {
+  printer: Printer
+  sharing: Sharing
+}

@@ -27,7 +27,7 @@ export function createNativeServices(): Services {
     ...createImportingServices(),
     ...createOfflineServices(core),
     ...createScanServices(core),
-    ...createSharingServices(core),
+    ...createSharingServices(),
     ...createSyncServices(core),
     ...createTransferServices(core),
   }

@@ -1,6 +1,8 @@
 import type { CoreServices } from "../../contracts/core"
 import type { SharingServices } from "../../contracts/sharing"
+import { createBrowserPrinter } from "./printer"
+import { createBrowserSharing } from "./sharing"
 
-export function createSharingServices(_core: CoreServices): SharingServices {
-  return {}
+export function createSharingServices(core: CoreServices): SharingServices {
+  return { printer: createBrowserPrinter(), sharing: createBrowserSharing(core.clipboard) }
 }

@@ -1,6 +1,7 @@
-import type { CoreServices } from "../../contracts/core"
 import type { SharingServices } from "../../contracts/sharing"
+import { printer } from "./printer"
+import { sharing } from "./sharing"
 
-export function createSharingServices(_core: CoreServices): SharingServices {
-  return {}
+export function createSharingServices(): SharingServices {
+  return { printer, sharing }
 }

@@ -1,0 +1,28 @@
+import type { Printer } from "../../contracts/sharing"
+
+/** Resolves when the document and its images have loaded. The sandbox allows no scripts. */
+function loadHiddenFrame(html: string): Promise<HTMLIFrameElement> {
+  return new Promise((resolve) => {
+    const frame = document.createElement("iframe")
+    frame.name = "print"
+    frame.setAttribute("sandbox", "allow-same-origin allow-modals")
+    frame.style.cssText = "position: fixed; width: 0; height: 0; border: 0; visibility: hidden"
+    frame.onload = () => resolve(frame)
+    frame.srcdoc = html
+    document.body.append(frame)
+  })
+}
+
+export function createBrowserPrinter(): Printer {
+  // Mobile browsers read the frame after `print` returns, so it stays until the next print.
+  let frame: HTMLIFrameElement | undefined
+  return {
+    async printHtml(html) {
+      frame?.remove()
+      frame = await loadHiddenFrame(html)
+      if (!frame.contentWindow) return { kind: "failed" }
+      frame.contentWindow.print()
+      return { kind: "ok" }
+    },
+  }
+}

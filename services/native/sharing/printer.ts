@@ -1,0 +1,32 @@
+import { PAGE_MARGIN_POINTS } from "@/kitchen/pages/documentShell"
+import { isObject } from "@/kitchen/records/guards"
+import { File } from "expo-file-system"
+import { type PageMargins, printAsync, printToFileAsync } from "expo-print"
+import type { Printer } from "../../contracts/sharing"
+
+const IOS_CANCELLED_CODE = "ERR_PRINT_INCOMPLETE"
+
+// iOS takes the margins from this option, and Android from the document's @page rule.
+const margins: PageMargins = {
+  top: PAGE_MARGIN_POINTS,
+  right: PAGE_MARGIN_POINTS,
+  bottom: PAGE_MARGIN_POINTS,
+  left: PAGE_MARGIN_POINTS,
+}
+
+/** Renders `html` to a PDF with a random name in the cache directory. */
+export async function renderPdf(html: string): Promise<File> {
+  const { uri } = await printToFileAsync({ html, margins })
+  return new File(uri)
+}
+
+export const printer: Printer = {
+  async printHtml(html) {
+    try {
+      await printAsync({ html, margins })
+      return { kind: "ok" }
+    } catch (error) {
+      return { kind: isObject(error) && error.code === IOS_CANCELLED_CODE ? "cancelled" : "failed" }
+    }
+  },
+}

@@ -29,6 +29,6 @@ export function createBrowserServices(): Services {
     ...createScanServices(core),
     ...createSharingServices(core),
     ...createSyncServices(core),
-    ...createTransferServices(core),
+    ...createTransferServices(),
   }
 }

@@ -29,6 +29,6 @@ export function createNativeServices(): Services {
     ...createScanServices(core),
     ...createSharingServices(),
     ...createSyncServices(core),
-    ...createTransferServices(core),
+    ...createTransferServices(),
   }
 }

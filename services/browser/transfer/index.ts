@@ -1,6 +1,14 @@
-import type { CoreServices } from "../../contracts/core"
-import type { TransferServices } from "../../contracts/transfer"
+import type { DocumentPickerAsset } from "expo-document-picker"
+import type { OpenedFile, TransferServices } from "../../contracts/transfer"
+import { createFilePicker } from "../../expo/filePicker"
+import { openBrowserFile } from "./openBrowserFile"
 
-export function createTransferServices(_core: CoreServices): TransferServices {
-  return {}
+function openPickedAsset({ file, name, uri }: DocumentPickerAsset): OpenedFile {
+  URL.revokeObjectURL(uri)
+  if (!file) throw new Error(`The picked asset "${name}" has no File object`)
+  return openBrowserFile(file)
+}
+
+export function createTransferServices(): TransferServices {
+  return { filePicker: createFilePicker(openPickedAsset) }
 }

@@ -1,0 +1,11 @@
+const MEGABYTE = 1_000_000
+
+/** The size of a file that is opened, in bytes. */
+export const MAX_FILE_SIZE = 2_000 * MEGABYTE
+/** The uncompressed size of all entries of an archive, in bytes. */
+export const MAX_UNPACKED_SIZE = 4_000 * MEGABYTE
+/** The size of a file or entry that is held in memory whole, in bytes. */
+export const MAX_DOCUMENT_SIZE = 150 * MEGABYTE
+export const MAX_ENTRY_COUNT = 100_000
+/** The number of archives that may enclose a file. */
+export const MAX_ARCHIVE_DEPTH = 3

@@ -1,3 +1,4 @@
+import { createLazyComponent } from "@/components/createLazyComponent"
 import type { RouteTable } from "../navigation/routeTable"
 
 declare global {
@@ -8,4 +9,11 @@ declare global {
   }
 }
 
-export const shoppingRoutes: RouteTable = {}
+export const shoppingRoutes: RouteTable = {
+  ShoppingList: {
+    path: "shopping-list",
+    component: createLazyComponent(
+      async () => (await import("./ShoppingListScreen")).ShoppingListScreen,
+    ),
+  },
+}

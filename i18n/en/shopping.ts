@@ -1,1 +1,27 @@
-export const shopping = {} as const
+export const shopping = {
+  title: "Shopping list",
+  fieldLabel: "Something to buy",
+  placeholder: "2 lemons",
+  addLabel: "Add to the list",
+  addAll: "Add to shopping list",
+  addUnchecked: "Add unticked to shopping list",
+  added_one: "1 thing added to your shopping list",
+  added_other: "{{count}} things added to your shopping list",
+  addedItem: "Added {{text}}",
+  open: "Added. Open shopping list",
+  remainingCount_zero: "All ticked off",
+  remainingCount_one: "1 thing to buy",
+  remainingCount_other: "{{count}} things to buy",
+  recipeTitles: "For {{titles}}",
+  clearChecked: "Clear ticked",
+  cleared: "The ticked things have been cleared.",
+  send: "Send as text",
+  copied: "List copied. Paste it into a message.",
+  printFailed: "The list could not be printed. Try again, or send it as text.",
+  sendFailed: "The list could not be sent. Try again, or print it.",
+  loadFailed: "Your shopping list could not be opened. Close Butterdish and open it again.",
+  empty: {
+    heading: "Nothing to buy",
+    message: "Type something above, or open a recipe and tap “Add to shopping list”.",
+  },
+} as const

@@ -61,6 +61,11 @@ export function tokenizeFoodText(text: string): string[] {
   return foldedText.match(TOKEN_PATTERN)?.map(getToken) ?? []
 }
 
+/** Equal for spellings of one text that differ in case, accents or plural endings. */
+export function getFoodTextKey(text: string): string {
+  return tokenizeFoodText(text).join(" ")
+}
+
 /** The tokens of the whitespace-separated `words`. */
 export function createTokenSet(words: string): ReadonlySet<string> {
   return new Set([...createWordSet(words)].map(getToken))

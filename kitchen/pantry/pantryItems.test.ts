@@ -1,5 +1,5 @@
 import { expect, test } from "vitest"
-import { appendPantryItems, splitPantryInput } from "./pantryItems"
+import { listDistinctNames, splitPantryInput } from "./pantryItems"
 
 test.each([
   ["brown su", [], "brown su"],
@@ -10,6 +10,6 @@ test.each([
   expect(splitPantryInput(text)).toEqual({ items, remainder })
 })
 
-test("appends trimmed items without blanks or other spellings", () => {
-  expect(appendPantryItems(["eggs"], [" Egg", " ", " flour "])).toEqual(["eggs", "flour"])
+test("lists trimmed names without blanks or other spellings", () => {
+  expect(listDistinctNames(["eggs", " Egg", " ", " flour "])).toEqual(["eggs", "flour"])
 })

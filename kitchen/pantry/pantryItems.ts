@@ -1,4 +1,4 @@
-import { tokenizeFoodText } from "../nutrition/tokenizeFoodText"
+import { getFoodTextKey } from "../nutrition/tokenizeFoodText"
 
 const SEPARATOR_PATTERN = /[,;\n]/
 
@@ -8,12 +8,12 @@ export function splitPantryInput(text: string): { items: string[]; remainder: st
   return { remainder: (items.pop() ?? "").trimStart(), items }
 }
 
-/** Appends `newItems` to `items`, except blanks and other spellings of an item that is there. */
-export function appendPantryItems(items: readonly string[], newItems: readonly string[]): string[] {
-  const itemsByKey = new Map<string, string>()
-  for (const item of [...items, ...newItems]) {
-    const key = tokenizeFoodText(item).join(" ")
-    if (key && !itemsByKey.has(key)) itemsByKey.set(key, item.trim())
+/** Trims `names`, and drops blanks and other spellings of an earlier name. */
+export function listDistinctNames(names: readonly string[]): string[] {
+  const namesByKey = new Map<string, string>()
+  for (const name of names) {
+    const key = getFoodTextKey(name)
+    if (key && !namesByKey.has(key)) namesByKey.set(key, name.trim())
   }
-  return [...itemsByKey.values()]
+  return [...namesByKey.values()]
 }

@@ -1,6 +1,6 @@
 import fc from "fast-check"
 import { expect, test } from "vitest"
-import { buildShoppingList, formatShoppingText } from "./shoppingList"
+import { buildShoppingList } from "./shoppingList"
 
 function buildList(items) {
   return buildShoppingList(
@@ -67,9 +67,4 @@ test("puts every item in exactly one entry", () => {
     }),
     { seed: 1 },
   )
-})
-
-test("formats the unchecked entries as text", () => {
-  const entries = buildList(["2 eggs", { raw: "jam", isChecked: true }, "tea"])
-  expect(formatShoppingText("Shopping list", entries)).toBe("Shopping list\n\n- 2 eggs\n- tea")
 })

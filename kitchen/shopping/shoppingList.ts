@@ -30,9 +30,3 @@ export function buildShoppingList(items: readonly ShoppingItem[]): ShoppingEntry
     isChecked: group[0].isChecked,
   }))
 }
-
-/** The entries that are still to buy, as plain text under `title`. */
-export function formatShoppingText(title: string, entries: readonly ShoppingEntry[]): string {
-  const lines = entries.filter((entry) => !entry.isChecked).map((entry) => `- ${entry.text}`)
-  return [title, "", ...lines].join("\n")
-}

@@ -5,7 +5,7 @@ import { tokenize } from "../amounts/tokenize"
 import { findUnit, getUnitSize } from "../amounts/units"
 import { listStatedSizes } from "../nutrition/listStatedSizes"
 import { matchLine } from "../nutrition/matchLine"
-import { createTokenSet, tokenizeFoodText } from "../nutrition/tokenizeFoodText"
+import { createTokenSet, getFoodTextKey, tokenizeFoodText } from "../nutrition/tokenizeFoodText"
 import { foldText } from "../text/foldText"
 
 // These do not change what is picked off the shelf.
@@ -19,7 +19,7 @@ const SECOND_AMOUNT_PATTERN = /[a-z)],? (plus|and|\+) [\d¼-¾⅐-⅞]/i
 function getProductKey(raw: string): string {
   const line = matchLine(raw)
   if (!line?.mentions[0].isExact || line.mentions.length > 1) {
-    return tokenizeFoodText(parseLine(raw).name).join(" ") || raw
+    return getFoodTextKey(parseLine(raw).name) || raw
   }
   const nameTokens = tokenizeFoodText(line.name)
   const { tokens, modifiers } = line.mentions[0]

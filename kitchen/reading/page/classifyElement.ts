@@ -1,5 +1,5 @@
 import { isString } from "../../records/guards"
-import { findElement } from "../html/findElements"
+import type { ElementPredicate } from "../html/findElements"
 import type { HtmlElement } from "../html/parseHtml"
 import { type SectionKind, getSectionKind } from "../text/sectionLabels"
 
@@ -25,6 +25,7 @@ const MAX_NAME_LENGTH = 500
 /** The element's class, id and microdata property in lower case, with camel case hyphenated. */
 function getNames({ tagName, attributes }: HtmlElement): string {
   const { class: className = "", id = "", itemprop = "" } = attributes
+  if (!className && !id && !itemprop) return ""
   if (PAGE_TAGS.has(tagName) || /\b(?:hentry|type-post)\b/.test(className)) return ""
   return `${itemprop} ${id} ${className}`
     .slice(0, MAX_NAME_LENGTH)
@@ -43,14 +44,29 @@ function isMainContent(element: HtmlElement): boolean {
   return isPageHeading(element) || [labelKind, getMarkedKind(element)].includes("ingredients")
 }
 
+/** Memoises the search for a descendant, so that nested wrappers are each searched once. */
+function createDescendantTest(isMatch: ElementPredicate): ElementPredicate {
+  const results = new WeakMap<HtmlElement, boolean>()
+  return function containsMatch(element): boolean {
+    const result =
+      results.get(element) ??
+      element.children.some((child) => !isString(child) && (isMatch(child) || containsMatch(child)))
+    results.set(element, result)
+    return result
+  }
+}
+
+const containsPageHeading = createDescendantTest(isPageHeading)
+const containsMainContent = createDescendantTest(isMainContent)
+
 /** True for navigation, advertisements, sharing buttons, captions and readers' comments. */
 export function isBoilerplate(element: HtmlElement): boolean {
   const names = getNames(element)
   if (element.tagName === "span" && SCREEN_READER_PATTERN.test(names)) return true
-  if (BOILERPLATE_TAGS.has(element.tagName)) return !findElement(element, isPageHeading)
+  if (BOILERPLATE_TAGS.has(element.tagName)) return !containsPageHeading(element)
   if (!BOILERPLATE_PATTERN.test(names)) return false
   // A wrapper may be named after a part of its content. Comments may quote a whole recipe.
-  return !findElement(element, names.includes("comment") ? isPageHeading : isMainContent)
+  return names.includes("comment") ? !containsPageHeading(element) : !containsMainContent(element)
 }
 
 export function isEmphasis(element: HtmlElement): boolean {

@@ -5,6 +5,7 @@ import { parseJson } from "../../text/parseJson"
 
 // The cost of jsonrepair grows faster than its input, so a page has a budget of characters.
 const MAX_REPAIR_LENGTH = 60_000
+const MAX_TAG_LENGTH = 500
 
 /** Removes what surrounds the JSON (CDATA markers, a semicolon) and any HTML escaping of it. */
 function normalizeScript(script: string): string {
@@ -26,14 +27,15 @@ function repairJson(text: string): unknown {
 
 function listScripts(html: string): string[] {
   const scripts: string[] = []
-  const startPattern = /<script\b[^<>]*>/gi
+  const typePattern = /application(?:\/|&#x2f;)ld(?:\+|&#x2b;|&#43;)json[^<>]{0,500}>/gi
   const endPattern = /<\/script/gi
-  for (let match = startPattern.exec(html); match; match = startPattern.exec(html)) {
-    if (!/ld(?:\+|&#x2b;|&#43;)json/i.test(match[0])) continue
-    endPattern.lastIndex = startPattern.lastIndex
+  for (let match = typePattern.exec(html); match; match = typePattern.exec(html)) {
+    const precedingText = html.slice(Math.max(match.index - MAX_TAG_LENGTH, 0), match.index)
+    if (!/<script\s[^<>]*$/i.test(precedingText)) continue
+    endPattern.lastIndex = typePattern.lastIndex
     const endIndex = endPattern.exec(html)?.index ?? html.length
-    scripts.push(html.slice(startPattern.lastIndex, endIndex))
-    startPattern.lastIndex = endIndex
+    scripts.push(html.slice(typePattern.lastIndex, endIndex))
+    typePattern.lastIndex = endIndex
   }
   return scripts
 }
@@ -44,10 +46,9 @@ export function findJsonLd(html: string): unknown[] {
   return listScripts(html)
     .filter((script) => /recipe(?:["']|&quot;)/i.test(script))
     .map((script) => {
-      const text = normalizeScript(script)
-      const value = parseJson(text)
-      if (value !== undefined || text.length > repairBudget) return value
-      repairBudget -= text.length
-      return repairJson(text)
+      const value = parseJson(script) ?? parseJson(normalizeScript(script))
+      if (value !== undefined || script.length > repairBudget) return value
+      repairBudget -= script.length
+      return repairJson(normalizeScript(script))
     })
 }

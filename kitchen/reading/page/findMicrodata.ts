@@ -36,7 +36,7 @@ function readPropertyValue(element: HtmlElement, name: string): unknown {
 
 // Wrappers such as `articleBody` hold the whole page, and only the properties inside them are read.
 const READ_PROPERTY_PATTERN =
-  /^(?:name|headline|text|description|item|itemlistelement|step)$|ingredient|instructions|yield|time$|image|url$/
+  /^(?:name|headline|text|description|item|itemlistelement|step|image|(?:recipe)?(?:ingredients?|instructions|yield)|(?:prep|cook|total)time|(?:content|thumbnail)?url)$/
 
 function readItem(item: HtmlElement): SchemaNode {
   const properties = new Map<string, unknown[]>([["@type", [getItemType(item)?.trim()]]])

@@ -1,10 +1,9 @@
-import { findUnit } from "../../amounts/units"
 import type { Draft } from "../../recipe/draft"
 import { isHeading } from "../../recipe/sections"
 import { foldText } from "../../text/foldText"
 import { splitSentences } from "../cleanLines"
 import { classifyLine } from "../text/classifyLine"
-import { FOOD_WORDS, countWords, listWords } from "../text/vocabulary"
+import { COOKING_VERBS, FOOD_WORDS, countWords, listWords } from "../text/vocabulary"
 
 const MAX_CHECKED_LINE_COUNT = 50
 const MAX_CHECKED_WORD_COUNT = 20
@@ -12,6 +11,7 @@ const MAX_CHECKED_LENGTH = 10_000
 // Inflected forms of a word share their first letters: "tomato", "tomatoes".
 const STEM_LENGTH = 4
 const MIN_USED_SHARE = 0.25
+const MIN_COOKING_WORD_COUNT = 3
 
 function isMentioned(words: string[], method: string): boolean {
   return words.some(
@@ -36,13 +36,12 @@ export function isPlausibleRecipe({ ingredients, steps }: Draft): boolean {
   const isEnglish = /\b(?:the|and|until)\b/.test(foldedMethod)
   if (!usesIngredients || !isEnglish) return usesIngredients
 
-  const sentences = steps.slice(0, MAX_CHECKED_LINE_COUNT).flatMap(splitSentences)
-  return (
-    sentences.some((sentence) => classifyLine(sentence) === "instruction") &&
-    ingredientWords.some(
-      (words) =>
-        countWords(words, FOOD_WORDS) > 0 ||
-        words.some((word) => findUnit(word)?.kind === "volume" || word === "oz"),
-    )
-  )
+  const instructions = steps
+    .slice(0, MAX_CHECKED_LINE_COUNT)
+    .flatMap(splitSentences)
+    .filter((sentence) => classifyLine(sentence) === "instruction")
+  const foodCount = ingredientWords.filter((words) => countWords(words, FOOD_WORDS) > 0).length
+  const cookingVerbCount = countWords([...new Set(instructions.flatMap(listWords))], COOKING_VERBS)
+  const isAboutFood = foodCount > 1 || foodCount + cookingVerbCount >= MIN_COOKING_WORD_COUNT
+  return instructions.length > 0 && isAboutFood
 }

@@ -9,7 +9,7 @@ import { isCompleteDraft, mergeDrafts } from "./mergeDrafts"
 import { isSameTitle, readDocumentTitle } from "./pageMetadata"
 import { readPageLayout } from "./readPageLayout"
 import { readSchemaRecipes } from "./readSchemaRecipes"
-import { readCardIngredients, readCardNotes } from "./recipeCard"
+import { readRecipeCard } from "./recipeCard"
 import { resolveWebUrl } from "./resolveWebUrl"
 
 // A post may give a dish with its sauce and its side. More recipes than this make a listing.
@@ -72,10 +72,11 @@ export function readPage(html: string, url: string): Draft | undefined {
       ? completeDrafts[0]
       : readWholePage(html, pageUrl, jsonLdDrafts)
   if (!draft) return undefined
+  const card = readRecipeCard(html)
   return {
     ...draft,
-    ingredients: reconcileIngredients(draft.ingredients, readCardIngredients(html)),
-    notes: readCardNotes(html) ?? draft.notes,
+    ingredients: reconcileIngredients(draft.ingredients, card.ingredientLines),
+    notes: card.notes ?? draft.notes,
     sourceUrl: pageUrl || draft.sourceUrl,
   }
 }

@@ -1,0 +1,153 @@
+import { expect, test } from "vitest"
+
+import { readPage } from "./readPage"
+
+const INGREDIENTS = ["200 g oats", "100 g butter", "3 tbsp honey", "Salt"]
+const STEPS = [
+  "Melt the butter with the honey.",
+  "Stir in the oats and the salt.",
+  "Bake for 25 minutes, until golden.",
+]
+
+const wrapEach = (tagName, texts) =>
+  texts.map((text) => `<${tagName}>${text}</${tagName}>`).join("")
+const buildList = (texts) => `<ul>${wrapEach("li", texts)}</ul>`
+const INGREDIENT_SECTION = `<h2>Ingredients</h2>${buildList(INGREDIENTS)}`
+const METHOD_SECTION = `<h2>Method</h2><ol>${wrapEach("li", STEPS)}</ol>`
+const GRID_ROWS = [
+  ["200 g", "oats"],
+  ["100 g", "butter"],
+  ["3 tbsp", "honey"],
+  ["", "Salt"],
+]
+
+function readArticle(body) {
+  return readPage(
+    `<title>Honey Flapjacks | A Blog</title><meta property="og:image" content="/flapjacks.jpg">
+    <h1>A Blog</h1><nav>${buildList(["Ingredients", "5 minute bakes"])}</nav>
+    <article><h1>Honey Flapjacks</h1><p>We first ate these on a wet walk by the sea.</p>${body}</article>
+    <div id="comments"><p>Bake them for 5 minutes longer if you like them crisp.</p></div>`,
+    "https://example.com/flapjacks",
+  )
+}
+
+test.each([
+  ["labelled lists", INGREDIENT_SECTION + METHOD_SECTION],
+  ["no labels", buildList(INGREDIENTS) + wrapEach("p", STEPS)],
+  [
+    "line breaks",
+    `<p><b>Ingredients:</b><br>${INGREDIENTS.join("<br>")}</p><p><b>Directions:</b><br>${STEPS.join("<br>")}</p>`,
+  ],
+  [
+    "class names alone",
+    `<div class="ingredientList">${wrapEach("div", INGREDIENTS)}</div><div class="recipe-steps">${wrapEach("div", STEPS)}</div>`,
+  ],
+  ["the method first", METHOD_SECTION + INGREDIENT_SECTION],
+  [
+    "a table",
+    `<table>${wrapEach(
+      "tr",
+      GRID_ROWS.map((cells) => wrapEach("td", cells)),
+    )}</table>${METHOD_SECTION}`,
+  ],
+  [
+    "a grid",
+    `<h2>Ingredients</h2><section>${wrapEach(
+      "div",
+      GRID_ROWS.map((cells) => wrapEach("div", cells)),
+    )}</section>${METHOD_SECTION}`,
+  ],
+  ["a copy for printing", (INGREDIENT_SECTION + METHOD_SECTION).repeat(2)],
+  [
+    "a story before the method",
+    `${INGREDIENT_SECTION}<h2>Why I love them</h2><p>They remind me of my first kitchen.</p><h2>How to make flapjacks at home</h2>${wrapEach("p", STEPS)}`,
+  ],
+  [
+    "advertisements between steps",
+    `${INGREDIENT_SECTION}<h2>Method</h2>${STEPS.map((step) => `<p>${step}</p><p class="ad-slot">Try our new range of baking tins today.</p>`).join("")}`,
+  ],
+  [
+    "a sign-off",
+    `${INGREDIENT_SECTION}<h2>Method</h2>${wrapEach("p", STEPS)}<p>I hope you like them as much as we do!</p>`,
+  ],
+])("reads a page with %s", (_, body) => {
+  expect(readArticle(body)).toMatchObject({
+    title: "Honey Flapjacks",
+    ingredients: INGREDIENTS,
+    steps: STEPS,
+    needsReview: true,
+  })
+})
+
+test("keeps ingredient headings", () => {
+  const topping = `<h3>Topping</h3>${buildList(["50 g chocolate"])}`
+  expect(readArticle(INGREDIENT_SECTION + topping + METHOD_SECTION).ingredients).toEqual([
+    ...INGREDIENTS,
+    "Topping:",
+    "50 g chocolate",
+  ])
+})
+
+test("reads the yield and times above the ingredients", () => {
+  const details = "<p>Serves 8-10</p><dl><dt>Cook time</dt><dd>25 minutes</dd></dl>"
+  expect(readArticle(details + INGREDIENT_SECTION + METHOD_SECTION)).toMatchObject({
+    servings: 8,
+    yieldText: "8-10",
+    cookMin: 25,
+  })
+})
+
+test("reads the notes below the method", () => {
+  const notes = "<h2>Notes</h2><p>They keep for a week in a tin.</p>"
+  expect(readArticle(INGREDIENT_SECTION + METHOD_SECTION + notes).notes).toBe(
+    "They keep for a week in a tin.",
+  )
+})
+
+test("takes the page's preview image", () => {
+  expect(readArticle(INGREDIENT_SECTION + METHOD_SECTION).imageUrl).toBe(
+    "https://example.com/flapjacks.jpg",
+  )
+})
+
+test.each([
+  [
+    "an article",
+    "<p>Oats need 2 cups of rain a day.</p><p>Stir your porridge clockwise for luck.</p>",
+  ],
+  [
+    "a round-up",
+    buildList(["10 easy oat recipes", "12 honey cake ideas", "7 butter desserts"]) +
+      wrapEach("p", STEPS),
+  ],
+  [
+    "a category page",
+    buildList(
+      ["3 egg omelette", "2 bean chilli", "4 cheese pasta"].map(
+        (title) => `<a href="/a">${title}</a>`,
+      ),
+    ),
+  ],
+  [
+    "a shop's product",
+    "<h2>Ingredients</h2><p>Oats (60%), butter, honey.</p><h2>Directions</h2><p>Store the oats in a cool, dry place.</p>",
+  ],
+  [
+    "a hamper's contents",
+    `${buildList(INGREDIENTS)}<p>Our oats and honey arrive within 3 working days.</p>`,
+  ],
+  [
+    "nutrition facts",
+    buildList(["30g protein", "5g fat", "56g carbohydrate"]) + wrapEach("p", STEPS),
+  ],
+  [
+    "a craft project",
+    `<h2>You will need</h2>${buildList(["100 g wool", "2 needles"])}<h2>Instructions</h2><p>Cut the wool and put it on the needles.</p>`,
+  ],
+  [
+    "a recipe in a reader's comment",
+    `<div class="comment">${INGREDIENT_SECTION}${METHOD_SECTION}</div>`,
+  ],
+])("%s has no recipe", (_, body) => {
+  expect(readArticle(body)).toBeUndefined()
+})

@@ -13,7 +13,11 @@ const config: ExpoConfig = {
   icon: "./assets/icons/icon.png",
   userInterfaceStyle: "automatic",
   platforms: ["ios", "android", "web"],
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: true } },
+  },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: {
@@ -53,6 +57,9 @@ const config: ExpoConfig = {
         barcodeScannerEnabled: false,
       },
     ],
+    // expo-ai-kit needs Android 8. Some recipe sites are still served over plain http.
+    ["expo-build-properties", { android: { minSdkVersion: 26, usesCleartextTraffic: true } }],
+    "./config/plugins/withIncomingShares",
     "./config/plugins/withLargeAsyncStorage",
     "./config/plugins/withoutMlKitTelemetry",
   ],

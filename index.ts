@@ -2,5 +2,7 @@
 import "intl-pluralrules"
 import { startApp } from "@/app/startApp"
 import { createNativeServices } from "@/services/native"
+import { hide as hideSplashScreen, preventAutoHideAsync } from "expo-splash-screen"
 
-startApp(createNativeServices())
+void preventAutoHideAsync()
+startApp(createNativeServices(), hideSplashScreen)

@@ -1,4 +1,5 @@
 import { startApp } from "@/app/startApp"
 import { createBrowserServices } from "@/services/browser"
+import { registerServiceWorker } from "@/services/browser/registerServiceWorker"
 
-startApp(createBrowserServices())
+startApp(createBrowserServices(), registerServiceWorker)

@@ -3,7 +3,6 @@ import { ActiveAppContext } from "@/hooks/useAppContext"
 import { t } from "@/i18n"
 import type { Services } from "@/services/contracts"
 import type { AppContext } from "@/stores/appContext"
-import { hide as hideSplashScreen } from "expo-splash-screen"
 import { type ReactElement, useEffect, useState } from "react"
 import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-context"
 import { PlatformProviders } from "./PlatformProviders"
@@ -13,11 +12,17 @@ import { RootNavigator } from "./navigation/RootNavigator"
 
 type StartupState = { kind: "loading" | "failed" } | { kind: "ready"; context: AppContext }
 
-export function App({ services }: { services: Services }): ReactElement | null {
+export interface AppProps {
+  services: Services
+  /** Called once the first screen is displayed. */
+  onReady?: () => void
+}
+
+export function App({ services, onReady }: AppProps): ReactElement | null {
   const [state, setState] = useState<StartupState>({ kind: "loading" })
 
   useEffect(() => {
-    if (state.kind !== "loading") return void hideSplashScreen()
+    if (state.kind !== "loading") return void onReady?.()
     loadApp(services).then(
       (context) => setState({ kind: "ready", context }),
       (error: unknown) => {
@@ -25,7 +30,7 @@ export function App({ services }: { services: Services }): ReactElement | null {
         setState({ kind: "failed" })
       },
     )
-  }, [services, state.kind])
+  }, [onReady, services, state.kind])
 
   if (state.kind === "failed") {
     const retryStartup = (): void => setState({ kind: "loading" })

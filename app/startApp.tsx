@@ -1,9 +1,7 @@
 import type { Services } from "@/services/contracts"
 import { registerRootComponent } from "expo"
-import { preventAutoHideAsync } from "expo-splash-screen"
-import { App } from "./App"
+import { App, type AppProps } from "./App"
 
-export function startApp(services: Services): void {
-  void preventAutoHideAsync()
-  registerRootComponent(() => <App services={services} />)
+export function startApp(services: Services, onReady?: AppProps["onReady"]): void {
+  registerRootComponent(() => <App services={services} onReady={onReady} />)
 }

@@ -8,7 +8,7 @@ import { startDevServers } from "./startDevServers"
 async function startDevelopment(): Promise<void> {
   const port = process.env.PORT ?? "8081"
   await preparePublicDirectories()
-  const servers = await startDevServers(`http://localhost:${port}`)
+  const servers = await startDevServers(`http://localhost:${port}`, fetch)
   const originsPath = path.join(DEV_PUBLIC_DIRECTORY, SERVER_ORIGINS_FILE)
   await writeFile(originsPath, JSON.stringify(servers.origins))
   await runExpo(["start", "dev", "--web", "--port", port]).finally(servers.close)

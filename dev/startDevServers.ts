@@ -1,3 +1,4 @@
+import type { FetchFunction } from "@/services/links/fetchWithinLimits"
 import { startDriveServer } from "./drive/server"
 import { startRelayServer } from "./relay/server"
 import type { DevServerOrigins } from "./serverOrigins"
@@ -8,10 +9,16 @@ export interface DevServers {
   close(): Promise<void>
 }
 
-/** Starts the loopback stand-ins, which answer only the app at `appOrigin`. */
-export async function startDevServers(appOrigin: string): Promise<DevServers> {
+/**
+ * Starts the loopback stand-ins, which answer only the app at `appOrigin`. Without `fetchUpstream`
+ * the relay reaches loopback only.
+ */
+export async function startDevServers(
+  appOrigin: string,
+  fetchUpstream?: FetchFunction,
+): Promise<DevServers> {
   const [relay, drive] = await Promise.all([
-    startRelayServer(appOrigin),
+    startRelayServer(appOrigin, fetchUpstream),
     startDriveServer(appOrigin),
   ])
   return {

@@ -9,6 +9,8 @@
     <meta name="referrer" content="no-referrer" />
     <meta name="theme-color" content="#FAF6F0" />
     <link rel="icon" href="vendor/icons/favicon.png" />
+    <link rel="apple-touch-icon" href="vendor/icons/web-maskable-512.png" />
+    <link rel="manifest" href="manifest.webmanifest" />
     <title>Butterdish</title>
     <style>
       html,

@@ -1,10 +1,10 @@
 import { createLazyComponent } from "@/components/createLazyComponent"
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
-import { useIsFocused } from "@react-navigation/native"
-import type { ComponentType, ReactElement, ReactNode } from "react"
-import { Platform, View } from "react-native"
+import type { ComponentType, ReactElement } from "react"
+import { Platform } from "react-native"
 import { AddScreen } from "../add/AddScreen"
 import { LibraryScreen } from "../library/LibraryScreen"
+import { Scene } from "./Scene"
 import { TABS, type TabName, type TabParams } from "./tabs"
 
 const Tabs = createBottomTabNavigator<TabParams>()
@@ -21,12 +21,6 @@ const TAB_SCREENS: Record<TabName, ComponentType> = {
   ),
 }
 
-/** In a browser an inactive tab stays in the document, where the Tab key would still reach it. */
-function TabScene({ children }: { children: ReactNode }): ReactElement {
-  const isHidden = !useIsFocused() && Platform.OS === "web"
-  return <View style={{ flex: 1, display: isHidden ? "none" : "flex" }}>{children}</View>
-}
-
 /** The five root screens. `AppLayout` draws the drawer or sidebar in place of a tab bar. */
 export function HomeTabs(): ReactElement {
   return (
@@ -34,7 +28,7 @@ export function HomeTabs(): ReactElement {
       backBehavior={Platform.OS === "web" ? "fullHistory" : "firstRoute"}
       tabBar={() => null}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
     >
       {TABS.map(({ name }) => (
         <Tabs.Screen key={name} name={name} component={TAB_SCREENS[name]} />

@@ -7,10 +7,14 @@ import { type ComponentType, type ReactElement, useMemo } from "react"
 import { Platform } from "react-native"
 import { AppLayout } from "./AppLayout"
 import { HomeTabs } from "./HomeTabs"
+import { Scene } from "./Scene"
 import { browserLinking } from "./browserLinking"
 import { stackRoutes } from "./stackRoutes"
 
 const Stack = createNativeStackNavigator()
+
+// In a browser this presentation leaves covered screens laid out, for `Scene` to hide.
+const PRESENTATION = Platform.OS === "web" ? "transparentModal" : "card"
 
 export function RootNavigator(): ReactElement {
   const { isDark, colors } = useTheme()
@@ -31,11 +35,11 @@ export function RootNavigator(): ReactElement {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation }}
+        screenOptions={{ headerShown: false, animation, presentation: PRESENTATION }}
         layout={({ state, children }) => <AppLayout state={state}>{children}</AppLayout>}
         screenLayout={({ navigation, route, children }) => (
           <RenderErrorBoundary onBack={route.name === "Home" ? undefined : navigation.goBack}>
-            {children}
+            <Scene>{children}</Scene>
           </RenderErrorBoundary>
         )}
       >

@@ -1,9 +1,13 @@
 import { DEV_WEB_BUILD_DIRECTORY, WEB_BUILD_DIRECTORY, resolveFromRoot } from "../support/paths"
 import { exportWebApp } from "./exportWebApp"
 import { preparePublicDirectories } from "./publicDirectories"
+import { generateServiceWorker } from "./serviceWorker"
 
 const TARGETS: Record<string, () => Promise<void>> = {
-  web: () => exportWebApp(resolveFromRoot(), WEB_BUILD_DIRECTORY),
+  async web() {
+    await exportWebApp(resolveFromRoot(), WEB_BUILD_DIRECTORY)
+    await generateServiceWorker(WEB_BUILD_DIRECTORY)
+  },
   dev: () => exportWebApp(resolveFromRoot("dev"), DEV_WEB_BUILD_DIRECTORY),
 }
 

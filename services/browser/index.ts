@@ -5,7 +5,6 @@ import { imagePicker } from "../expo/imagePicker"
 import { system } from "../expo/system"
 import { createCookingServices } from "./cooking"
 import { createImportingServices } from "./importing"
-import { createOfflineServices } from "./offline"
 import { createScanServices } from "./scan"
 import { createSharingServices } from "./sharing"
 import { createSyncServices } from "./sync"
@@ -25,7 +24,6 @@ export function createBrowserServices(): Services {
     ...core,
     ...createCookingServices(core),
     ...createImportingServices(),
-    ...createOfflineServices(core),
     ...createScanServices(core),
     ...createSharingServices(core),
     ...createSyncServices(core),

@@ -1,7 +1,6 @@
 import type { CoreServices } from "./core"
 import type { CookingServices } from "./cooking"
 import type { ImportingServices } from "./importing"
-import type { OfflineServices } from "./offline"
 import type { ScanServices } from "./scan"
 import type { SharingServices } from "./sharing"
 import type { SyncServices } from "./sync"
@@ -11,7 +10,6 @@ import type { TransferServices } from "./transfer"
 export type Services = CoreServices &
   CookingServices &
   ImportingServices &
-  OfflineServices &
   ScanServices &
   SharingServices &
   SyncServices &

@@ -1,1 +1,0 @@
-export type OfflineServices = Record<never, never>

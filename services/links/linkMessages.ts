@@ -19,10 +19,14 @@ export function isLinkRequest(value: unknown): value is LinkRequest {
   )
 }
 
+export function encodeBase64(bytes: Uint8Array): string {
+  return encode(new Uint8Array(bytes).buffer)
+}
+
 export function serializeLinkReply(reply: LinkReply): SerializedLinkReply {
   if (reply.kind !== "ok") return reply
   const { bytes, ...fields } = reply
-  return { ...fields, base64: encode(new Uint8Array(bytes).buffer) }
+  return { ...fields, base64: encodeBase64(bytes) }
 }
 
 export function deserializeLinkReply(reply: SerializedLinkReply): LinkReply {

@@ -3,8 +3,6 @@ export const sharing = {
   share: {
     title: "Share",
     chooserTitle: "Share recipes",
-    contents: "What goes with it",
-    methods: "How to send it",
     includePages: "Include scanned pages",
     includeNotes: "Include my notes",
     pictureOnly_one:
@@ -55,11 +53,12 @@ export const sharing = {
   },
   emptyMessage: "Add a recipe first, then come back here.",
   page: {
-    cookbookTitle: "My Recipes",
-    cookbookSubtitle: "A cookbook from my recipe box",
+    coverTitle: "My Recipes",
+    coverSubtitle: "A cookbook from my recipe box",
     contents: "Contents",
     otherChapter: "More recipes",
     recipeNumber: "No. {{number}}",
+    scale: "Amounts × {{factor}}",
     doubtful: "check this",
     unchecked: "Not yet checked against the original.",
     photo: "A picture of {{title}}",

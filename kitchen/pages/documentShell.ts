@@ -11,9 +11,9 @@ export interface DocumentOptions {
   styles?: string
 }
 
-// No script runs and no request is made, whatever the document holds.
+// No script runs and no other site is contacted, whatever the document holds.
 const CONTENT_SECURITY_POLICY =
-  "default-src 'none'; img-src data: blob: file:; style-src 'unsafe-inline'"
+  "default-src 'none'; img-src 'self' data: blob: file:; style-src 'unsafe-inline'"
 
 const BASE_STYLES = `
 @page { margin: ${PAGE_MARGIN_POINTS}pt }

@@ -20,3 +20,7 @@ function renderValue(value: HtmlValue): string {
 export function buildHtml(literals: TemplateStringsArray, ...values: HtmlValue[]): Html {
   return { markup: literals.map((literal, index) => literal + renderValue(values[index])).join("") }
 }
+
+export function formatJpegDataUri(base64: string): string {
+  return `data:image/jpeg;base64,${base64}`
+}

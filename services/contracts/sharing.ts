@@ -1,10 +1,21 @@
-import type { WriteChunk } from "@/kitchen/text/writeChunk"
-import type { WriteFailure } from "./storage"
+import { CancelledError, OutputLimitError, type WriteChunk } from "@/kitchen/text/writeChunk"
+import { type WriteFailure, classifyWriteError } from "./storage"
+
+export type OutputFailure = { kind: "cancelled" } | { kind: "too-large" } | WriteFailure
+
+export function classifyOutputError(error: unknown): OutputFailure {
+  if (error instanceof CancelledError) return { kind: "cancelled" }
+  return error instanceof OutputLimitError ? { kind: "too-large" } : classifyWriteError(error)
+}
 
 /** Only iOS reports that the print dialog was cancelled. */
 export type PrintResult = { kind: "ok" } | { kind: "cancelled" } | { kind: "failed" }
 
 export interface Printer {
+  /** The longest `html`, in characters, that the platform can be trusted to render. */
+  maxHtmlLength: number
+  /** Converts a URI of the image store to one that a printed document can load. */
+  getPrintableUri(imageUri: string): Promise<string>
   /** Opens the system print dialog for a complete HTML document. */
   printHtml(html: string): Promise<PrintResult>
 }
@@ -19,8 +30,7 @@ export type FileShareResult =
   | { kind: "downloaded"; fileName: string }
   /** The browser's user activation expired while the file was written. Call `retry` from a tap. */
   | { kind: "needs-gesture"; retry(): Promise<FileShareResult> }
-  | { kind: "cancelled" }
-  | WriteFailure
+  | OutputFailure
 
 export interface OutgoingFile {
   /** A result of `buildFileName`. */
@@ -42,10 +52,14 @@ export interface Sharing {
   shareText(text: string): Promise<TextShareResult>
   /** Downloads the file where a browser cannot share it. */
   shareFile(file: OutgoingFile): Promise<FileShareResult>
+  /** Downloads the file in a browser. A phone opens its share sheet, which offers Files and Drive. */
+  saveFile(file: OutgoingFile): Promise<FileShareResult>
   shareDocument(document: OutgoingDocument): Promise<FileShareResult>
 }
 
 export interface SharingServices {
   printer: Printer
   sharing: Sharing
+  /** The result of `hashContent`, from the platform's SHA-256, which is much faster on images. */
+  hashBytes(bytes: Uint8Array): Promise<string>
 }

@@ -1,15 +1,19 @@
 import { type Category, selectCategories } from "../../recipe/category"
 import { getSourceHost } from "../../recipe/getSourceHost"
 import type { RecipeFields } from "../../recipe/recipe"
-import type { WriteChunk } from "../../text/writeChunk"
+import type { ReportProgress, WriteChunk } from "../../text/writeChunk"
 import { BUNDLE_FORMAT, BUNDLE_VERSION } from "./bundleFormat"
 
-export interface BundleSource {
+export interface ShareSelection {
   recipes: readonly RecipeFields[]
   categories: readonly Category[]
   includesNotes: boolean
   includesPages: boolean
+}
+
+interface BundleSource extends ShareSelection {
   createId(): string
+  reportProgress: ReportProgress
   /** Resolves to undefined for an image that is not on the device. */
   readImageBase64(imageRef: string): Promise<string | undefined>
 }
@@ -47,24 +51,23 @@ function buildSharedRecipe(recipe: RecipeFields, id: string, source: BundleSourc
   }
 }
 
-async function writeImageEntries(
-  entries: readonly ImageEntry[],
-  source: BundleSource,
-  write: WriteChunk,
-): Promise<void> {
-  let separator = ""
-  for (const { recipeId, imageRef, ocrText } of entries) {
-    const imageBase64 = await source.readImageBase64(imageRef)
-    if (imageBase64 === undefined) continue
-    await write(separator + JSON.stringify({ recipeId, ocrText, imageBase64 }))
-    separator = ","
-  }
-}
-
 /** Writes a bundle as JSON, holding one image in memory at a time. */
 export async function writeBundle(source: BundleSource, write: WriteChunk): Promise<void> {
   const images: ImageEntry[] = []
   const pages: ImageEntry[] = []
+  let readImageCount = 0
+
+  async function writeImageEntries(entries: readonly ImageEntry[]): Promise<void> {
+    let separator = ""
+    for (const { recipeId, imageRef, ocrText } of entries) {
+      const imageBase64 = await source.readImageBase64(imageRef)
+      await source.reportProgress(++readImageCount / (images.length + pages.length))
+      if (imageBase64 === undefined) continue
+      await write(separator + JSON.stringify({ recipeId, ocrText, imageBase64 }))
+      separator = ","
+    }
+  }
+
   await write(`{"format":"${BUNDLE_FORMAT}","version":${BUNDLE_VERSION},"recipes":[`)
   for (const [index, recipe] of source.recipes.entries()) {
     const recipeId = source.createId()
@@ -74,8 +77,8 @@ export async function writeBundle(source: BundleSource, write: WriteChunk): Prom
     if (source.includesPages) pages.push(...recipe.pages.map((page) => ({ ...page, recipeId })))
   }
   await write('],"images":[')
-  await writeImageEntries(images, source, write)
+  await writeImageEntries(images)
   await write('],"pages":[')
-  await writeImageEntries(pages, source, write)
+  await writeImageEntries(pages)
   await write("]}")
 }

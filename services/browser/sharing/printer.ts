@@ -1,5 +1,7 @@
 import type { Printer } from "../../contracts/sharing"
 
+const MAX_HTML_LENGTH = 200_000_000
+
 /** Resolves when the document and its images have loaded. The sandbox allows no scripts. */
 function loadHiddenFrame(html: string): Promise<HTMLIFrameElement> {
   return new Promise((resolve) => {
@@ -17,6 +19,8 @@ export function createBrowserPrinter(): Printer {
   // Mobile browsers read the frame after `print` returns, so it stays until the next print.
   let frame: HTMLIFrameElement | undefined
   return {
+    maxHtmlLength: MAX_HTML_LENGTH,
+    getPrintableUri: async (imageUri) => imageUri,
     async printHtml(html) {
       frame?.remove()
       frame = await loadHiddenFrame(html)

@@ -1,7 +1,11 @@
 import { buildFileName } from "@/kitchen/text/buildFileName"
 import type { Clipboard } from "../../contracts/device"
-import type { FileShareResult, OutgoingFile, Sharing } from "../../contracts/sharing"
-import { attemptWrite } from "../../contracts/storage"
+import {
+  type FileShareResult,
+  type OutgoingFile,
+  type Sharing,
+  classifyOutputError,
+} from "../../contracts/sharing"
 import { writeOutgoingFile } from "./writeOutgoingFile"
 
 const DOWNLOAD_URL_LIFETIME_MS = 10 * 60_000
@@ -32,15 +36,16 @@ async function shareOrDownload(file: File): Promise<FileShareResult> {
   return (await tryWebShare({ files: [file] })) ?? downloadFile(file)
 }
 
-async function shareFile(outgoingFile: OutgoingFile): Promise<FileShareResult> {
-  const result = await attemptWrite(() => writeOutgoingFile(outgoingFile))
-  if (result.kind !== "ok") return result
-  const file = result.value
+async function shareWrittenFile(file: File): Promise<FileShareResult> {
   const hasActivationExpired = navigator.userActivation?.isActive === false
   if (hasActivationExpired && navigator.canShare?.({ files: [file] })) {
     return { kind: "needs-gesture", retry: () => shareOrDownload(file) }
   }
   return shareOrDownload(file)
+}
+
+function shareFile(file: OutgoingFile): Promise<FileShareResult> {
+  return writeOutgoingFile(file).then(shareWrittenFile, classifyOutputError)
 }
 
 export function createBrowserSharing(clipboard: Clipboard): Sharing {
@@ -51,6 +56,7 @@ export function createBrowserSharing(clipboard: Clipboard): Sharing {
       return result ?? { kind: (await clipboard.writeText(text)) ? "copied" : "failed" }
     },
     shareFile,
+    saveFile: (file) => writeOutgoingFile(file).then(downloadFile, classifyOutputError),
     shareDocument: ({ title, writeHtml }) =>
       shareFile({
         name: buildFileName(title, "html"),

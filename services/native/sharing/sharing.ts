@@ -4,9 +4,13 @@ import { randomUUID } from "expo-crypto"
 import { Directory, File, FileMode, Paths } from "expo-file-system"
 import { shareAsync } from "expo-sharing"
 import { Share } from "react-native"
-import type { FileShareResult, OutgoingFile, Sharing } from "../../contracts/sharing"
-import { classifyWriteError } from "../../contracts/storage"
-import { renderPdf } from "./printer"
+import {
+  type FileShareResult,
+  type OutgoingFile,
+  type Sharing,
+  classifyOutputError,
+} from "../../contracts/sharing"
+import { printer, renderPdf } from "./printer"
 
 // The receiving app may read a file well after the share sheet closes, as a queued upload does.
 const OUTGOING_FILE_LIFETIME_MS = 24 * 60 * 60_000
@@ -49,8 +53,12 @@ async function writeAndShare(
     return { kind: "sheet-closed" }
   } catch (error) {
     if (file?.exists) file.delete()
-    return classifyWriteError(error)
+    return classifyOutputError(error)
   }
+}
+
+function shareFile({ name, mimeType, writeContent }: OutgoingFile): Promise<FileShareResult> {
+  return writeAndShare(name, mimeType, (destination) => writeChunks(destination, writeContent))
 }
 
 export const sharing: Sharing = {
@@ -63,11 +71,11 @@ export const sharing: Sharing = {
       return { kind: "failed" }
     }
   },
-  shareFile: ({ name, mimeType, writeContent }) =>
-    writeAndShare(name, mimeType, (destination) => writeChunks(destination, writeContent)),
+  shareFile,
+  saveFile: shareFile,
   shareDocument: ({ title, writeHtml }) =>
     writeAndShare(buildFileName(title, "pdf"), "application/pdf", async (destination) => {
-      const pdf = await renderPdf(await collectText(writeHtml))
+      const pdf = await renderPdf(await collectText(writeHtml, printer.maxHtmlLength))
       await pdf.move(destination)
     }),
 }

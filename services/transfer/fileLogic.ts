@@ -1,0 +1,3 @@
+// Load this module only with `import()`, so that fflate stays out of the start-up bundle.
+export { createZipWriter } from "@/kitchen/exchange/backup/createZipWriter"
+export { openBackup } from "@/kitchen/exchange/backup/openBackup"

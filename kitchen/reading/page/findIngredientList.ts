@@ -14,6 +14,8 @@ import {
 
 const MIN_AMOUNT_SHARE = 0.3
 const MIN_UNLABELED_SCORE = 6
+// Length beyond that of a normal list is no evidence: nutrition tables and catalogues are longer.
+const MAX_SCORE = 24
 const LABEL_WEIGHT = 3
 // A later list replaces an earlier one only when clearly better: pages repeat and vary recipes.
 const REPLACEMENT_RATIO = 1.3
@@ -124,9 +126,18 @@ function selectIngredientLines({ lines, amountLines }: Segment): PageLine[] {
   })
 }
 
+/** Pages repeat a list for other screen widths. */
+function removeRepeatedList(lines: PageLine[]): PageLine[] {
+  const firstHalf = lines.slice(0, lines.length / 2)
+  const isRepeated = firstHalf.every(
+    ({ text }, index) => text === lines[lines.length / 2 + index]?.text,
+  )
+  return isRepeated ? firstHalf : lines
+}
+
 function scoreSegment({ label, amountLines }: Segment): number {
   const measureCount = amountLines.filter(isMeasured).length
-  const score = amountLines.length + measureCount
+  const score = Math.min(amountLines.length + measureCount, MAX_SCORE)
   if (label || amountLines.some(isMarked))
     return amountLines.length > 1 || measureCount > 0 ? score * LABEL_WEIGHT : 0
   return measureCount > 1 && score >= MIN_UNLABELED_SCORE ? score : 0
@@ -134,7 +145,7 @@ function scoreSegment({ label, amountLines }: Segment): number {
 
 function readSegment(segment: Segment): IngredientList | undefined {
   const { lines, label, startIndex } = segment
-  const ingredientLines = new Set(selectIngredientLines(segment))
+  const ingredientLines = new Set(removeRepeatedList(selectIngredientLines(segment)))
   const indexes = lines.flatMap((line, index) => (ingredientLines.has(line) ? [index] : []))
   if (indexes.length < 2) return undefined
   const ingredients = indexes.flatMap((index) => {

@@ -9,13 +9,13 @@ import { type PageSection, isInstruction, isNumbered, readSections } from "./rea
 const MAX_CANDIDATE_COUNT = 15
 const MAX_LABEL_WORD_COUNT = 3
 const MAX_SCORED_LINE_COUNT = 30
+const MAX_INGREDIENT_LENGTH = 60
 const MIN_WORD_LENGTH = 4
 const TIME_OR_HEAT_PATTERN = /\d ?(?:min|°|º|degrees|hours?|分|度)/gi
 
 // What each piece of evidence adds to a section's score when it is fully present.
 const WEIGHTS = {
-  label: 0.8,
-  labelPrefix: 0.7,
+  label: 1.5,
   markup: 1,
   numbering: 0.5,
   followsIngredients: 0.6,
@@ -31,10 +31,15 @@ function measureShare(lines: PageLine[], isMatch: (line: PageLine) => boolean): 
   return lines.filter(isMatch).length / lines.length
 }
 
-/** True for a title that starts like the method's label: "How to make Irish stew". */
-function startsWithLabel({ text }: PageLine): boolean {
+/** 1 for the method's label, and 0.5 for a title that starts like one: "How to make Irish stew". */
+function measureLabel({ text, labelKind }: PageLine): number {
+  if (labelKind === "steps") return 1
   const words = text.split(" ", MAX_LABEL_WORD_COUNT)
-  return [words[0], words.join(" ")].some((start) => getSectionKind(start) === "steps")
+  return [words[0], words.join(" ")].some((start) => getSectionKind(start) === "steps") ? 0.5 : 0
+}
+
+function isIngredientLine({ text }: PageLine): boolean {
+  return text.length < MAX_INGREDIENT_LENGTH && isIngredientLike(text)
 }
 
 /** The indexes of the lines after which a method could start, likeliest first. */
@@ -69,9 +74,7 @@ export function findMethod(
     const text = body.map((line) => line.text).join(" ")
     const distance = list ? openerIndex + 1 - list.endIndex : Infinity
     return (
-      WEIGHTS.label * Number(lines[openerIndex].labelKind === "steps") +
-      WEIGHTS.labelPrefix *
-        Number(lines[openerIndex].labelKind === "steps" || startsWithLabel(lines[openerIndex])) +
+      WEIGHTS.label * measureLabel(lines[openerIndex]) +
       WEIGHTS.markup * Number(body[0].markedKind === "steps") +
       WEIGHTS.numbering * measureShare(body, isNumbered) +
       WEIGHTS.followsIngredients * Number(distance === 0 || distance === 1) +
@@ -79,8 +82,7 @@ export function findMethod(
       WEIGHTS.imperatives * measureShare(body, isInstruction) +
       WEIGHTS.ingredientNames * measureCoverage(ingredientWords, new Set(listWords(text))) +
       WEIGHTS.timesAndHeat * Math.min((text.match(TIME_OR_HEAT_PATTERN)?.length ?? 0) / 2, 1) +
-      WEIGHTS.ingredientLines *
-        measureShare(body, (line) => line.text.length < 60 && isIngredientLike(line.text))
+      WEIGHTS.ingredientLines * measureShare(body, isIngredientLine)
     )
   }
 

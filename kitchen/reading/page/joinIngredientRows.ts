@@ -8,6 +8,8 @@ import type { PageLine } from "./pageLines"
 
 export const MAX_ROW_LINE_COUNT = 4
 const MIN_GRID_ROW_COUNT = 3
+const MAX_CELL_LENGTH = 60
+const MAX_CLASS_LENGTH = 200
 const ROW_TAGS = new Set(["li", "tr"])
 const LEADING_NUMBER_PATTERN = /^\p{N}[\p{N}\s.,/⁄–-]*/u
 
@@ -62,12 +64,13 @@ function canBeIngredient({ lines }: Row): boolean {
       !labelKind &&
       !isDetailLabel(text) &&
       !text.endsWith(":") &&
-      (markedKind === "ingredients" || (!markedKind && !endsSentence(text) && text.length < 60)),
+      (markedKind === "ingredients" ||
+        (!markedKind && !endsSentence(text) && text.length < MAX_CELL_LENGTH)),
   )
 }
 
 function getGridKey({ element }: Row): string {
-  return `${element.tagName} ${element.attributes.class}`
+  return `${element.tagName} ${element.attributes.class?.slice(0, MAX_CLASS_LENGTH)}`
 }
 
 function joinRow({ element, lines }: Row): PageLine {

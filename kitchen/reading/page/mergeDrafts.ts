@@ -32,6 +32,12 @@ function measureLengthRatio(lines: string[], otherLines: string[]): number {
   return lines.join(" ").length / otherLines.join(" ").length
 }
 
+function chooseTitle(primary: string, fallback: string): string {
+  const hasSiteSuffix =
+    primary.startsWith(fallback) && / [|-] /.test(primary.slice(fallback.length))
+  return (hasSiteSuffix && fallback) || primary || fallback
+}
+
 function chooseIngredients({ ingredients: primary, steps }: Draft, fallback: string[]): string[] {
   if (primary.length === 0) return fallback
   const addsAmounts = !hasAmounts(primary) && hasAmounts(fallback)
@@ -74,7 +80,7 @@ export function mergeDrafts(primary: Draft | undefined, fallback: Draft): Draft 
   const { prepMin, cookMin, totalMin } =
     primary.prepMin || primary.cookMin || primary.totalMin ? primary : fallback
   return {
-    title: primary.title || fallback.title,
+    title: chooseTitle(primary.title, fallback.title),
     ingredients: chooseIngredients(primary, fallback.ingredients),
     steps: chooseSteps(primary.steps, fallback.steps),
     notes: primary.notes ?? fallback.notes,

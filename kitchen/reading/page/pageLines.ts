@@ -4,7 +4,7 @@ import { extractTextLines, isBlockElement } from "../html/extractText"
 import type { HtmlElement } from "../html/parseHtml"
 import { isDetailLabel, parseDetails } from "../text/parseDetails"
 import { type SectionKind, getSectionKind } from "../text/sectionLabels"
-import { getMarkedKind, isBoilerplate, isEmphasis } from "./classifyElement"
+import { getMarkedKind, isBoilerplate, isControl, isEmphasis } from "./classifyElement"
 
 /** The `headingLevel` of a line that is emphasised without being an h1 to h6. */
 export const EMPHASIS_LEVEL = 7
@@ -50,9 +50,15 @@ function extendContext(parent: LineContext, element: HtmlElement): LineContext {
     signature: startsBlock ? `${tagName} ${depth}` : parent.signature,
     depth,
     headingLevel: /^h[1-6]$/.test(tagName) ? Number(tagName[1]) : (inheritedLevel ?? emphasisLevel),
-    isControl: parent.isControl || tagName === "a" || tagName === "button",
+    isControl: parent.isControl || isControl(element),
     markedKind: getMarkedKind(element, parent.markedKind),
   }
+}
+
+function getLabelKind(text: string, { headingLevel }: LineContext): SectionKind | undefined {
+  // A page's heading may go on to name the dish: "Ingredients to make Irish stew".
+  const namesIngredients = headingLevel && /^ingr[eé]di[eë]n[^:.]{0,60}:?$/i.test(text)
+  return getSectionKind(text) ?? (namesIngredients ? "ingredients" : undefined)
 }
 
 /** Lists the lines of `root`, less navigation, advertisements and readers' comments. */
@@ -66,12 +72,10 @@ export function listPageLines(root: HtmlElement): PageLine[] {
     return context
   }
   return extractTextLines(root, isBoilerplate)
-    .map(({ text, element }) => ({
-      text: tidyLine(text),
-      labelKind: getSectionKind(text),
-      element,
-      ...getContext(element),
-    }))
+    .map(({ text, element }) => {
+      const context = getContext(element)
+      return { ...context, text: tidyLine(text), labelKind: getLabelKind(text, context), element }
+    })
     .filter(({ text }) => /[\p{L}\p{N}]/u.test(text))
 }
 

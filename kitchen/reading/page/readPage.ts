@@ -1,4 +1,5 @@
 import type { Draft } from "../../recipe/draft"
+import { listContentLines } from "../../recipe/sections"
 import { parseHtml } from "../html/parseHtml"
 import { findEmbeddedJsonLd } from "./findEmbeddedJsonLd"
 import { findJsonLd } from "./findJsonLd"
@@ -73,9 +74,13 @@ export function readPage(html: string, url: string): Draft | undefined {
       : readWholePage(html, pageUrl, jsonLdDrafts)
   if (!draft) return undefined
   const card = readRecipeCard(html)
+  const ingredients = reconcileIngredients(draft.ingredients, card.ingredientLines)
+  const hasAddedLines =
+    listContentLines(ingredients).length > listContentLines(draft.ingredients).length
   return {
     ...draft,
-    ingredients: reconcileIngredients(draft.ingredients, card.ingredientLines),
+    ingredients,
+    needsReview: hasAddedLines || draft.needsReview,
     notes: card.notes ?? draft.notes,
     sourceUrl: pageUrl || draft.sourceUrl,
   }

@@ -42,6 +42,7 @@ test.each([
     "class names alone",
     `<div class="ingredientList">${wrapEach("div", INGREDIENTS)}</div><div class="recipe-steps">${wrapEach("div", STEPS)}</div>`,
   ],
+  ["a repeated list", INGREDIENT_SECTION + buildList(INGREDIENTS) + METHOD_SECTION],
   ["the method first", METHOD_SECTION + INGREDIENT_SECTION],
   [
     "a table",

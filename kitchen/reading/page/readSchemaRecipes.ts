@@ -56,7 +56,7 @@ function readImageUrl(
   for (const item of listValues(value)) {
     const image = imagesById.get(isObject(item) ? item["@id"] : item) ?? item
     const [url] = listValues(isObject(image) ? image.contentUrl || image.url : image)
-    const imageUrl = isString(url) ? resolveWebUrl(url.replace(/&amp;/g, "&"), baseUrl) : undefined
+    const imageUrl = isString(url) ? resolveWebUrl(url, baseUrl) : undefined
     if (imageUrl) return imageUrl
   }
   return undefined

@@ -6,10 +6,13 @@ import { cleanIngredients } from "./cleanRecipeLines"
 import { measureCoverage } from "./compareText"
 import { type PageLine, isListItem } from "./pageLines"
 
-const MIN_WORD_COVERAGE = 0.6
+const MIN_WORD_COVERAGE = 0.5
+const MIN_WORD_COVERAGE_TO_SKIP = 0.6
 const MIN_MATCHED_SHARE = 0.75
 const MAX_SKIPPED_COUNT = 2
 const MAX_COMPARED_LENGTH = 200
+// The unit and scale switches above a card's list: "Metric", "1x 2x 3x".
+const CARD_CONTROL_PATTERN = /\d|metric|servings|scale/i
 
 /** Returns `line` as a heading if it is laid out as one above `nextLine`. */
 function readHeading(line: PageLine | undefined, nextLine: PageLine): string | undefined {
@@ -18,9 +21,7 @@ function readHeading(line: PageLine | undefined, nextLine: PageLine): string | u
   const standsOut =
     line.headingLevel || isHeading(text) || (isListItem(nextLine) && !isListItem(line))
   const heading = formatHeading(text)
-  return standsOut && isHeading(heading) && !/\d|metric|servings|scale/i.test(text)
-    ? heading
-    : undefined
+  return standsOut && isHeading(heading) && !CARD_CONTROL_PATTERN.test(text) ? heading : undefined
 }
 
 /** Maps the index of each ingredient to the index of the card line that displays it. */
@@ -36,7 +37,8 @@ function alignIngredients(ingredients: string[], cardLines: PageLine[]): Map<num
       .slice(nextIndex, nextIndex + MAX_SKIPPED_COUNT + 1)
       .findIndex(
         (words, index) =>
-          measureCoverage(words, lineWords) >= (index === 0 ? 0.5 : MIN_WORD_COVERAGE),
+          measureCoverage(words, lineWords) >=
+          (index === 0 ? MIN_WORD_COVERAGE : MIN_WORD_COVERAGE_TO_SKIP),
       )
     if (offset < 0) continue
     lineIndexes.set(nextIndex + offset, lineIndex)

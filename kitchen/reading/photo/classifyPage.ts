@@ -55,5 +55,6 @@ export function isContinuationPage(page: RecognizedPage): boolean {
   if (layouts.length !== 1) return false
   const [{ title, ingredients, steps }] = layouts
   if (title) return isComponentHeading(title.text) && !/^(?!for )\S+ /i.test(title.text)
-  return steps.length > 0 && ingredients.length < 3
+  const startsWithPart = ingredients.length > 0 && isComponentHeading(ingredients[0].text)
+  return startsWithPart || (steps.length > 0 && ingredients.length < 3)
 }

@@ -4,7 +4,7 @@ import { getMedian } from "./sequences"
 // In line heights. The angle of a shorter outline is unreliable.
 const MIN_SKEW_SAMPLE_WIDTH = 4
 
-interface OutlineMeasures {
+export interface OutlineMeasures {
   center: Point
   width: number
   height: number

@@ -1,5 +1,5 @@
 import type { Draft, PageRegion } from "../../recipe/draft"
-import { endsSentence, splitSentences } from "../cleanLines"
+import { endsSentence, splitSentences, stripStepNumber } from "../cleanLines"
 import { parseDetails } from "../text/parseDetails"
 import { readText } from "../text/readText"
 import { formatTitle } from "../text/title"
@@ -26,11 +26,18 @@ function isYield(sentence: string): boolean {
 }
 
 /** Splits a long paragraph into sentences, and "Serves 6." from the end of any. */
-function splitStep({ text }: Paragraph): string[] {
-  const sentences = splitSentences(text)
+function splitParagraph(text: string): string[] {
+  const sentences = splitSentences(stripStepNumber(text))
   if (text.length > MAX_UNSPLIT_STEP_LENGTH && !isNumberedStep(text)) return sentences
   return splitBefore(sentences, (sentence, [first]) => isYield(sentence) || isYield(first)).map(
     (group) => group.join(" "),
+  )
+}
+
+/** A number marks a certain step. The text reader decides whether other prose is a step or a note. */
+function formatStep({ text, kind }: Paragraph): string[] {
+  return splitParagraph(text).map((part) =>
+    kind === "step" && !isYield(part) ? `1. ${part}` : part,
   )
 }
 
@@ -38,7 +45,7 @@ function splitStep({ text }: Paragraph): string[] {
 function formatLayout({ details, ingredients, steps, notes }: RecipeLayout): string {
   const sections = {
     Ingredients: ingredients.map(formatIngredient),
-    Method: steps.flatMap(splitStep),
+    Method: steps.flatMap(formatStep),
     Notes: notes.map(({ text }) => text),
   }
   const sectionLines = Object.entries(sections).flatMap(([label, lines]) =>

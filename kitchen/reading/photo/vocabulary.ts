@@ -47,8 +47,8 @@ const COMMON_WORDS = createWordSet(`additional again almost amount another any a
   electric else end enough every except family favorite favourite few fifteen five flat flavor flavour
   fluffy foil fork four from full had half has have high home hour immediately inch is its kitchen
   knife little long low made many may minutes moderate more most much my necessary needed new no not
-  occasionally of off often one only or other our overnight own paper part per plus quick rack ready
-  recipe remainder remaining rich rise room same second shallow should side six slow so some speed
+  occasionally of off often one only or other our overnight own paper part per plus purpose quick rack raising ready
+  recipe remainder remaining rich rise room same second self semi shallow should side six slow so some speed
   stand stiff sure temperature ten than that their there these they third thirty this three through
   time twenty twice two under was wax way we were which who will without wooden yield you`)
 
@@ -57,7 +57,6 @@ const VOCABULARIES = [
   ADVERBS,
   AMBIGUOUS_VERBS,
   CLAUSE_OPENERS,
-  COMMON_WORDS,
   COOKING_VERBS,
   COOKWARE_WORDS,
   DISH_WORDS,
@@ -70,13 +69,16 @@ const VOCABULARIES = [
   PREPARATION_WORDS,
   SIZE_WORDS,
 ]
-const KNOWN_WORDS = new Set(VOCABULARIES.flatMap((vocabulary) => [...vocabulary]))
+const RECIPE_WORDS = new Set(VOCABULARIES.flatMap((vocabulary) => [...vocabulary]))
 
 /** True where the lower-case `word`, or its stem, is usual in an English recipe. */
 export function isKnownWord(word: string): boolean {
   const stem = word.replace(/(?:ed|ing|es|s|ly|fuls?)$/, "")
   const stems = stem === word ? [] : [stem, `${stem}e`, stem.replace(/(.)\1$/, "$1")]
-  return [word, ...stems].some((form) => KNOWN_WORDS.has(form) || findUnit(form))
+  return (
+    countWords([word], COMMON_WORDS) > 0 ||
+    [word, ...stems].some((form) => RECIPE_WORDS.has(form) || findUnit(form))
+  )
 }
 
 export function namesDish(text: string): boolean {

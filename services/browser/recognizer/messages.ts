@@ -14,7 +14,7 @@ export interface GrayImage {
   pixels: Uint8Array
 }
 
-/** A horizontal range of a `LineStrip`, in line heights from the strip's left edge. */
+/** A range of a `LineStrip`, in line heights from the strip's edge. */
 export interface Span {
   start: number
   end: number

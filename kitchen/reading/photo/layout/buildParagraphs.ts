@@ -87,7 +87,7 @@ function continuesTitle(line: ClassifiedLine, previous: ClassifiedLine): boolean
     isTitleCase(previous.text) &&
     isTitleCase(line.text) &&
     namesDish(line.text) &&
-    !namesDish(previous.text) &&
+    (!namesDish(previous.text) || !line.text.includes(" ")) &&
     line.followsFullLine
   )
 }
@@ -145,9 +145,16 @@ function joinText(lines: PageLine[]): string {
       if (!head) return `${text} ${next}`
       const tail = next.split(/\P{L}/u, 1)[0].toLowerCase()
       const isCompound =
-        (isKnownWord(head) || /^semi$|\p{N}/u.test(head)) && (tail === "" || isKnownWord(tail))
+        (isKnownWord(head) || /\p{N}/u.test(head)) && (tail === "" || isKnownWord(tail))
       return isCompound && !isKnownWord(head + tail) ? text + next : text.slice(0, -1) + next
     })
+}
+
+/** A line such as "12 High Street" starts with a number, but names no food and is in no list. */
+function isStrayNumber({ kind, text }: Paragraph, index: number, paragraphs: Paragraph[]): boolean {
+  if (kind !== "ingredient" || namesFood(text)) return false
+  const neighbors = paragraphs.slice(Math.max(0, index - 2), index + 3)
+  return neighbors.filter((neighbor) => neighbor.kind === "ingredient").length === 1
 }
 
 export function buildParagraphs(pageLines: PageLine[]): Paragraph[] {
@@ -158,8 +165,12 @@ export function buildParagraphs(pageLines: PageLine[]): Paragraph[] {
   return splitBefore(
     lines,
     (line, group, index) => !continuesParagraph(line, group, lines[index + 1]),
-  ).map((group) => {
-    const text = joinText(group)
-    return { text, kind: classifyParagraph(text), lines: group }
-  })
+  )
+    .map((group): Paragraph => {
+      const text = joinText(group)
+      return { text, kind: classifyParagraph(text), lines: group }
+    })
+    .map((paragraph, index, paragraphs) =>
+      isStrayNumber(paragraph, index, paragraphs) ? { ...paragraph, kind: "prose" } : paragraph,
+    )
 }

@@ -1,5 +1,5 @@
-import { classifyLine, isIngredientLike } from "../../text/classifyLine"
-import { getMiddle, getRight } from "../geometry"
+import { getMiddle, getRight, isOnSameRow } from "../geometry"
+import { classifyParagraph } from "./paragraphKinds"
 import { type PlacedLine, sortByRow } from "./placeLines"
 
 // In line heights.
@@ -75,22 +75,33 @@ function findLongestSplit(sortedLines: PlacedLine[]): Split | undefined {
   return longest
 }
 
+function isInstruction({ text }: PlacedLine): boolean {
+  return classifyParagraph(text) === "step"
+}
+
+function isIngredient({ text }: PlacedLine): boolean {
+  return classifyParagraph(text) === "ingredient"
+}
+
 /** Where the split is a list of ingredients in two columns, leaves out the short lines around it. */
 function trimToIngredientTable(split: Split): Split {
-  const rows = sortByRow(split.right.filter(({ text }) => isIngredientLike(text)))
-  if (rows.length < 2 || split.right.some(({ text }) => classifyLine(text) === "instruction")) {
-    return split
-  }
-  const top = rows[0].box.y - rows[0].box.height
-  const bottom = Math.max(...split.right.map(({ box }) => box.y + 2 * box.height))
+  const [left, right] = [sortByRow(split.left), sortByRow(split.right)]
+  const [firstLeft, firstRight] = [left.find(isIngredient), right.find(isIngredient)]
+  if (!firstLeft || !firstRight || right.some(isInstruction)) return split
+  if (Math.abs(firstLeft.box.y - firstRight.box.y) > 2 * firstLeft.box.height) return split
+
+  // Headings on one row, such as "Crust" and "Filling", stay with their columns.
+  const [leftHeading, rightHeading] = [
+    left[left.indexOf(firstLeft) - 1],
+    right[right.indexOf(firstRight) - 1],
+  ]
+  const hasHeadings = leftHeading && rightHeading && isOnSameRow(leftHeading.box, rightHeading.box)
+  const top = hasHeadings ? leftHeading.box.y : Math.min(firstLeft.box.y, firstRight.box.y)
+  const rightEnd = getMiddle(right[right.length - 1].box)
+  const firstStep = left.find((line) => line.box.y > rightEnd && isInstruction(line))
   const isInTable = ({ box }: PlacedLine): boolean =>
-    getMiddle(box) > top && getMiddle(box) < bottom
-  const hasIngredientsOutside = split.left.some(
-    (line) => !isInTable(line) && isIngredientLike(line.text),
-  )
-  const left = split.left.filter(isInTable)
-  const isTable = !hasIngredientsOutside && left.some(({ text }) => isIngredientLike(text))
-  return isTable ? { left, right: split.right.filter(isInTable) } : split
+    getMiddle(box) > top && getMiddle(box) < (firstStep?.box.y ?? Infinity)
+  return { left: left.filter(isInTable), right: right.filter(isInTable) }
 }
 
 /** Divides a page into single columns, in reading order, by cutting it along its gutters. */

@@ -53,11 +53,11 @@ export function classifyParagraph(text: string): ParagraphKind {
   if (kind === "aside") return "prose"
   if (kind !== "unmeasured" && isDishName(phrase)) return "name"
   if (kind === "instruction" || isNumberedStep(text)) return "step"
-  if (kind === "measured" || kind === "counted" || kind === "unmeasured" || hasUnreadAmount(text)) {
-    return "ingredient"
-  }
-  const sentences = splitSentences(text)
-  if (sentences.some((sentence) => classifyLine(sentence) === "instruction")) return "step"
-  const isPhrase = kind === "food" || kind === "heading" || (kind === "phrase" && phrase === text)
+  if (kind === "measured" || kind === "counted" || hasUnreadAmount(text)) return "ingredient"
+  if (kind === "unmeasured" && namesFood(text)) return "ingredient"
+  if (splitSentences(phrase).some((sentence) => classifyLine(sentence) === "instruction"))
+    return "step"
+  const isPhrase =
+    ["food", "heading", "unmeasured"].includes(kind) || (kind === "phrase" && phrase === text)
   return isShort && (isPhrase || isTitleCase(text)) ? "name" : "prose"
 }

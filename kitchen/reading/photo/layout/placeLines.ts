@@ -16,6 +16,7 @@ import { isMeasureUnit, namesFood } from "../vocabulary"
 export const MAX_LINE_COUNT = 1000
 
 // All in line heights.
+const MIN_GUTTER_WIDTH = 0.1
 const MAX_WORD_GAP = 3
 const MAX_AMOUNT_GAP = 6
 const MAX_INDENT = 2.5
@@ -54,24 +55,33 @@ function measureGap(left: Box, right: Box): number {
   return (right.x - getRight(left)) / Math.max(left.height, right.height)
 }
 
-/** True where a line above or below `right` also starts clear of `left`, so they are two columns. */
-function startsColumn(left: Box, right: Box, lines: PlacedLine[]): boolean {
-  return lines.some(
-    ({ box }) =>
-      !isOnSameRow(box, right) &&
-      Math.abs(getMiddle(box) - getMiddle(right)) < MAX_NEIGHBOR_DISTANCE * right.height &&
-      box.x > getRight(left) - right.height / 2 &&
-      box.x < right.x + MAX_INDENT * right.height,
+/** True where the lines above and below show the gap between `left` and `right` to be a gutter. */
+function isGutter(left: Box, right: Box, lines: PlacedLine[]): boolean {
+  const neighbors = lines
+    .map(({ box }) => box)
+    .filter(
+      (box) =>
+        !isOnSameRow(box, right) &&
+        Math.abs(getMiddle(box) - getMiddle(right)) < MAX_NEIGHBOR_DISTANCE * right.height,
+    )
+  const gapStart = getRight(left) - right.height / 2
+  const isCrossed = neighbors.some(
+    (box) => box.x < gapStart && getRight(box) > right.x + right.height,
   )
+  if (isCrossed && measureGap(left, right) < MIN_GUTTER_WIDTH) return false
+  return neighbors.some(({ x }) => x > gapStart && x < right.x + MAX_INDENT * right.height)
 }
 
 function isOneLine(left: PlacedLine, right: PlacedLine, lines: PlacedLine[]): boolean {
   const gap = measureGap(left.box, right.box)
-  if (isAmountCell(left.text)) return gap < MAX_AMOUNT_GAP
+  const isMisreadAmount = left.text.length <= 3 && isMeasureUnit(right.text.split(" ", 1)[0])
+  if (/\p{L}{2}/u.test(left.text) && isAmountCell(left.text) && startsWithAmount(right.text))
+    return false
+  if (isAmountCell(left.text) || isMisreadAmount) return gap < MAX_AMOUNT_GAP
   const heightRatio = left.box.height / right.box.height
   if (gap > MAX_WORD_GAP || Math.max(heightRatio, 1 / heightRatio) > 1.8) return false
   if (gap > 1 && startsWithAmount(right.text) && namesFood(left.text)) return false
-  return !startsColumn(left.box, right.box, lines)
+  return !isGutter(left.box, right.box, lines)
 }
 
 function joinLines(first: PlacedLine, second: PlacedLine): PlacedLine {

@@ -1,4 +1,4 @@
-import { isIngredientLike } from "../../text/classifyLine"
+import { isIngredientLike, startsWithAmount } from "../../text/classifyLine"
 import { parseDetails } from "../../text/parseDetails"
 import { getMiddle, getRight, isOnSameRow } from "../geometry"
 import { getMedian } from "../sequences"
@@ -75,7 +75,7 @@ function findNutritionPanel(sortedLines: PlacedLine[]): PlacedLine[] {
 }
 
 function startsRecipe(text: string): boolean {
-  return namesDish(text) || (isIngredientLike(text) && namesFood(text))
+  return namesDish(text) || (startsWithAmount(text) && namesFood(text))
 }
 
 /** Removes the facing page, running heads, page numbers and a packet's own small print. */

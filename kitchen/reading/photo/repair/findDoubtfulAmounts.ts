@@ -3,6 +3,7 @@ import { NUMBER_SOURCE, parseNumber } from "../../../amounts/numbers"
 import { findUnit } from "../../../amounts/units"
 import { isHeading } from "../../../recipe/sections"
 import { classifyLine } from "../../text/classifyLine"
+import { listWords } from "../../text/vocabulary"
 import type { RecognizedLine } from "../recognizedPage"
 import { isKnownWord, isMeasureUnit, namesFood } from "../vocabulary"
 
@@ -22,8 +23,8 @@ const MAX_QUANTITIES: Record<string, number> = {
   g: 3000,
   ml: 3000,
 }
-const MAX_COUNT = 60
-const MEASURE_PATTERN = new RegExp(`(${NUMBER_SOURCE})( ?-? ?)(\\p{L}+)`, "gu")
+const SPELLED_UNIT_PATTERN = /^(?:cup|teaspoon|tablespoon|pound|pint|quart|stick)s?$/i
+const MEASURE_PATTERN = new RegExp(`(${NUMBER_SOURCE}) ?-? ?(\\p{L}+)`, "gu")
 const CLEAN_START_PATTERN = new RegExp(
   `^${NUMBER_SOURCE}(?:(?: ?[–-] ?| to | or )${NUMBER_SOURCE})?(?:[ -]?\\p{L}|,? \\(| \\d+(?:\\.\\d+|[¼-¾])?-| [x×] )`,
   "u",
@@ -41,7 +42,7 @@ export interface ScannedLine {
 }
 
 function hasImplausibleMeasure(text: string): boolean {
-  return [...text.matchAll(MEASURE_PATTERN)].some(([, number, , word]) => {
+  return [...text.matchAll(MEASURE_PATTERN)].some(([, number, word]) => {
     const quantity = parseNumber(number)
     if (/^(?:inch|hour)$/i.test(word)) return /^(?:\d?34|\d1[24])$/.test(number)
     return quantity === 0 || quantity > (MAX_QUANTITIES[findUnit(word)?.id ?? ""] ?? Infinity)
@@ -60,34 +61,31 @@ export function hasMisreadNumber(text: string): boolean {
 
 /** True for "cup sugar", "h cup sugar" and "1 2 cup sugar". */
 function hasUnreadableAmount(text: string): boolean {
-  if (/^\p{N}/u.test(text) && !CLEAN_START_PATTERN.test(text)) return true
-  const [first, second = ""] = text.replace(/^[\p{N}/ ]+/u, "").split(" ")
-  if (/^\p{L}/u.test(text) && (isMeasureUnit(first) || findUnit(first)?.kind === "container"))
-    return true
-  const isStrayMark =
-    first.length <= 2 && !isKnownWord(first.toLowerCase().replace(".", "")) && first !== "x"
-  return isStrayMark && (isMeasureUnit(second) || !/^\p{N}/u.test(text))
+  const startsWithLetter = /^\p{L}/u.test(text)
+  if (!startsWithLetter && !CLEAN_START_PATTERN.test(text)) return true
+  const [first, second = ""] = text.replace(/^[\p{N}/.,– -]+/u, "").split(" ")
+  if (first.length <= 2 && isMeasureUnit(second) && !/^fl/i.test(first)) return true
+  if (!startsWithLetter) return false
+  const isStrayMark = /^.{1,2}$|\p{N}/u.test(first) && !isKnownWord(first.toLowerCase())
+  return isStrayMark || isMeasureUnit(first) || findUnit(first)?.kind === "container"
 }
 
-/** "1 cups" has lost a fraction, and "2 cup" and "12 onion" were fractions. */
-function disagreesInNumber(text: string): boolean {
-  const match = /^(\d+|[¼-¾⅐-⅞]) (\p{L}+)(.*)$/u.exec(text)
-  if (!match) return false
-  const [, number, word, rest] = match
-  const quantity = parseNumber(number)
-  if (/^(?:cup|teaspoon|tablespoon|pound|pint|quart|stick)s?$/i.test(word)) {
-    return quantity > 1 !== /s$/i.test(word)
-  }
-  if (isMeasureUnit(word)) return false
-  const nouns = `${word}${rest}`.split(/[,(]/, 1)[0].match(/\p{L}+/gu) ?? []
-  const hasPlural = nouns.some((noun) => pluralize.singular(noun) !== noun)
-  if (quantity === 1) return nouns.length === 1 && hasPlural && namesFood(word)
-  return (
-    quantity > MAX_COUNT ||
-    (!hasPlural &&
-      (UNSLASHED_FRACTION_PATTERN.test(number) ||
-        (quantity > 1 && nouns.length === 1 && namesFood(word))))
-  )
+/** "1 cups" has lost a fraction, and "2 cup" was one. A size, as in "1 2 pound hen", is singular. */
+function disagreesWithUnit(text: string): boolean {
+  return [...text.matchAll(MEASURE_PATTERN)].some(({ 1: number, 2: word, index }) => {
+    if (!SPELLED_UNIT_PATTERN.test(word)) return false
+    return /s$/i.test(word) ? parseNumber(number) <= 1 : parseNumber(number) > 1 && index === 0
+  })
+}
+
+/** "12 onion" and "2 onion" were fractions, and "1 onions" has lost one. */
+function disagreesWithFood(text: string): boolean {
+  const [, number, name] = /^(\d+) (\p{L}[^,(]*)/u.exec(text) ?? []
+  const words = listWords(name ?? "")
+  if (!number || isMeasureUnit(words[0])) return false
+  const hasPlural = words.some((word) => pluralize.singular(word) !== word)
+  if (UNSLASHED_FRACTION_PATTERN.test(number)) return !hasPlural || number.length > 2
+  return words.length === 1 && namesFood(name) && hasPlural === (number === "1")
 }
 
 function listNumbers(text: string): string {
@@ -97,7 +95,11 @@ function listNumbers(text: string): string {
 function isVisiblyMisread({ text, sources }: ScannedLine): boolean {
   const wasRepaired = listNumbers(text) !== listNumbers(sources.map((line) => line.text).join(" "))
   return (
-    wasRepaired || hasMisreadNumber(text) || hasUnreadableAmount(text) || disagreesInNumber(text)
+    wasRepaired ||
+    hasMisreadNumber(text) ||
+    hasUnreadableAmount(text) ||
+    disagreesWithUnit(text) ||
+    disagreesWithFood(text)
   )
 }
 

@@ -3,6 +3,9 @@ import { SIZE_WORDS } from "../../../amounts/vocabulary"
 import { classifyLine } from "../../text/classifyLine"
 import { isKnownWord, isMeasureUnit, namesFood } from "../vocabulary"
 
+const PRONOUN_PATTERN =
+  /\bI (?:can|cream|butter|slice|sprinkle|drop|salt) (?:\p{Ll}+ )?(?:the|it|you|a|my)\b/u
+
 function isCountable(word: string): boolean {
   return findUnit(word) !== undefined || SIZE_WORDS.has(word.toLowerCase()) || namesFood(word)
 }
@@ -17,20 +20,22 @@ function repairUnits(text: string): string {
 /** "l cup", "I/2" and "35O" have digits that look like letters. */
 function repairDigits(text: string): string {
   return text
-    .replace(/^[Il|!i[\]] (\p{L}+)/u, (match, word: string) =>
-      isCountable(word) && !/^I can \p{Ll}+ (?:the|it|you|a)\b/u.test(text) ? `1 ${word}` : match,
+    .replace(/(^|\P{N} |\()[Il|!i[\]] (\p{L}+)/gu, (match, prefix: string, word: string) =>
+      isCountable(word) && !PRONOUN_PATTERN.test(text) ? `${prefix}1 ${word}` : match,
     )
     .replace(/^[Il](\p{L}{3,})/u, (match, word: string) =>
       isCountable(word) && !isKnownWord(match.toLowerCase()) ? `1 ${word}` : match,
     )
-    .replace(
-      /(^|[ (])[Il|](?=\/\d|\d| ?[¼-¾⅐-⅞]| \d\/\d| \(\d)/g,
-      (_, prefix: string) => `${prefix}1`,
-    )
-    .replace(
-      /(\d)([Oo]{1,2})(?=\d|\b|g\b|ml\b|[FC]\b)/g,
-      (_, digit: string, zeros: string) => digit + "0".repeat(zeros.length),
-    )
+    .replace(/\b[Il](?=\/\d|\d| ?[¼-¾⅐-⅞]| \d\/\d| \(\d|[Oo] min)/g, "1")
+    .replace(/\d[Oo]{1,2}(?=\d|\b|g\b|ml\b|[FC]\b)/g, (digits) => digits.replace(/o/gi, "0"))
+}
+
+/** A speck or a bullet is read as punctuation. ".5 lb" is left alone. */
+function stripLeadingMarks(text: string): string {
+  return text.replace(
+    /^(?!\.(?:5|25|75) )[.,:;'"‘’“”_~]{1,2} ?(?=\p{N})|^[.,:;_~]{1,2} ?(?=\p{L})/u,
+    "",
+  )
 }
 
 function repairSpacing(text: string): string {
@@ -50,5 +55,5 @@ function punctuateStepNumber(text: string): string {
 
 /** Makes the repairs that have only one reading. "34 cup" and "% cup" have several, and stay. */
 export function repairNumbers(text: string): string {
-  return punctuateStepNumber(repairSpacing(repairDigits(repairUnits(text))))
+  return punctuateStepNumber(repairSpacing(repairDigits(repairUnits(stripLeadingMarks(text)))))
 }

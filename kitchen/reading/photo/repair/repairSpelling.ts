@@ -1,3 +1,5 @@
+import { findUnit } from "../../../amounts/units"
+import { endsSentence } from "../../cleanLines"
 import { isKnownWord, isMeasureUnit } from "../vocabulary"
 
 const MIN_WORD_LENGTH = 3
@@ -20,6 +22,10 @@ const CONFUSIONS = [
 // Words that are never the start or end of a compound, so a space beside them was lost.
 const SEPARATE_WORD_PATTERN =
   /^(?:and|the|with|until|into|add|chopped|sliced|grated|melted|baking|large)$/
+
+// "flour" without its ligature is another word, so only its context tells.
+const FLOUR_PATTERN =
+  /\b(?:cups?|c\.|\w*spoons?|sifted|purpose|plain|raising|rising|wheat) four\b|\b(?:the|remaining|add|sift|with|and) four(?=[,.;]| and\b)/gi
 
 function findRespelling(word: string): string | undefined {
   for (const [misread, printed] of CONFUSIONS) {
@@ -58,14 +64,32 @@ function repairWord(original: string): string {
   return spaceIndex ? `${original.slice(0, spaceIndex)} ${original.slice(spaceIndex)}` : original
 }
 
+function repairPunctuation(text: string): string {
+  return text
+    .replace(/(\p{L}[,;]|\p{Ll}{2}\.|\))(?=\p{L})/gu, "$1 ")
+    .replace(/ ([,;.])(?= |$)/g, "$1")
+    .replace(/\b(\p{L}{3,20})\.(?= \p{Ll})/gu, (match, word: string) =>
+      isKnownWord(word.toLowerCase()) && !findUnit(word) && endsSentence(match)
+        ? `${word},`
+        : match,
+    )
+}
+
+/** Joins "cinna mon", where neither part is a word and the whole is. */
+function joinSplitWords(text: string): string {
+  return text.replace(
+    /\b([A-Za-z]{1,12}) (?=([a-z]{1,12})\b)/g,
+    (match, head: string, tail: string) => {
+      const parts = [head.toLowerCase(), tail]
+      return !parts.some(isKnownWord) && isKnownWord(parts.join("")) ? head : match
+    },
+  )
+}
+
 /** Corrects an unknown word that is one typical misreading away from a usual word of recipes. */
 export function repairSpelling(text: string): string {
-  return text
-    .replace(/(\p{L}[,;]|\p{Ll}{2}\.(?=\p{Lu})|\))(?=\p{L})/gu, "$1 ")
-    .replace(/ ([,;.])(?= |$)/g, "$1")
+  if (/www\.|https?:|\.com\b/i.test(text)) return text
+  return joinSplitWords(repairPunctuation(text))
     .replace(/\p{L}(?:[01]{0,2}\p{L})*/gu, repairWord)
-    .replace(
-      /\b(cups?|c\.|spoons?|sifted|purpose|plain|raising|rising|cake|wheat) four\b/gi,
-      "$1 flour",
-    )
+    .replace(FLOUR_PATTERN, (match) => match.replace("four", "flour"))
 }

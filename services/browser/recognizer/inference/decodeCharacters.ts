@@ -28,18 +28,14 @@ export function parseAlphabet(dictionary: string): Alphabet {
     .filter(({ text }) => LATIN_PATTERN.test(text))
 }
 
-/** Greedy CTC decoding of `output`, for an image whose left edge is at `startPosition`. */
-export function decodeCharacters(
-  output: FloatTensor,
-  alphabet: Alphabet,
-  startPosition: number,
-): Character[] {
+/** Greedy CTC decoding of the recognition model's `output`. */
+export function decodeCharacters(output: FloatTensor, alphabet: Alphabet): Character[] {
   const [, frameCount, classCount] = output.dims
   const characters: Character[] = []
   let previousText = ""
   for (let frame = 0; frame < frameCount; frame++) {
     const probabilities = output.data.subarray(frame * classCount, (frame + 1) * classCount)
-    const position = startPosition + (frame + 0.5) / FRAMES_PER_LINE_HEIGHT
+    const position = (frame + 0.5) / FRAMES_PER_LINE_HEIGHT
     let best: Character = { text: "", position, confidence: probabilities[BLANK_INDEX] }
     for (const { classIndex, text } of alphabet) {
       const confidence = probabilities[classIndex]

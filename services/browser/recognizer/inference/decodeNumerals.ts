@@ -11,7 +11,7 @@ export interface Numeral extends Span {
   confidence: number
 }
 
-/** What the fraction model sees in a strip. Adjacent digits form one numeral, named for the widest. */
+/** What the fraction model sees in a strip.  */
 export interface Numerals {
   fractions: Numeral[]
   digits: Numeral[]
@@ -27,10 +27,12 @@ function findNumerals(
   const getProbability = (text: string, column: number): number =>
     output.data[FRACTION_MODEL_CLASSES.indexOf(text) * columnCount + column]
 
+  const getTotalProbability = (column: number): number =>
+    sumBy(candidates, (text) => getProbability(text, column))
+
   const runs: number[][] = [[]]
   for (let column = 0; column < columnCount; column++) {
-    const probability = sumBy(candidates, (text) => getProbability(text, column))
-    if (probability > MIN_COLUMN_PROBABILITY) runs[runs.length - 1].push(column)
+    if (getTotalProbability(column) > MIN_COLUMN_PROBABILITY) runs[runs.length - 1].push(column)
     else runs.push([])
   }
   return runs
@@ -42,7 +44,8 @@ function findNumerals(
       const bestSum = Math.max(...sums)
       return {
         text: candidates[sums.indexOf(bestSum)],
-        confidence: bestSum / sumBy(sums, (sum) => sum),
+        confidence:
+          (bestSum / sumBy(sums, (sum) => sum)) * Math.max(...columns.map(getTotalProbability)),
         start: columns[0] / COLUMNS_PER_LINE_HEIGHT,
         end: (columns[0] + columns.length) / COLUMNS_PER_LINE_HEIGHT,
       }
@@ -52,6 +55,6 @@ function findNumerals(
 export function decodeNumerals(output: FloatTensor): Numerals {
   return {
     fractions: findNumerals(output, [..."½¼¾⅓⅔⅛⅜⅝⅞"], 2),
-    digits: findNumerals(output, [..."0123456789"], 1),
+    digits: [..."0123456789"].flatMap((digit) => findNumerals(output, [digit], 1)),
   }
 }

@@ -1,12 +1,14 @@
 import type { FloatTensor, GrayImage, LineReading, LineStrip, Span } from "../messages"
-import { decodeCharacters } from "./decodeCharacters"
+import { type Character, decodeCharacters } from "./decodeCharacters"
 import { type Numerals, decodeNumerals } from "./decodeNumerals"
-import { mergeReadings } from "./mergeReadings"
+import { getMeanCharacterConfidence, mergeReadings } from "./mergeReadings"
 import { type Models, runModel } from "./models"
 
 // In line heights. The detector's outline can clip the first and last characters.
 const TEXT_PADDING = 0.15
-const MIN_MARGIN_NUMERAL_CONFIDENCE = 0.6
+const MIN_MARGIN_NUMERAL_CONFIDENCE = 0.8
+const MIN_FIRST_PASS_CONFIDENCE = 0.93
+const CONDENSED_TYPE_STRETCH = 1.4
 
 function buildFractionInput({ width, height, pixels }: GrayImage): FloatTensor {
   const mean = pixels.reduce((sum, value) => sum + value, 0) / pixels.length
@@ -16,19 +18,43 @@ function buildFractionInput({ width, height, pixels }: GrayImage): FloatTensor {
   return { data, dims: [1, 1, height, width] }
 }
 
-/** Crops `image` to `span` and repeats it in three channels, scaled from -1 to 1. */
-function buildRecognitionInput(image: GrayImage, span: Span): FloatTensor {
+/** Crops `image` to `span`, widens it by `stretch` and repeats it in three channels, from -1 to 1. */
+function buildRecognitionInput(image: GrayImage, span: Span, stretch: number): FloatTensor {
   const { height, pixels } = image
   const left = Math.round(span.start * height)
-  const width = Math.round(span.end * height) - left
+  const width = Math.round((span.end - span.start) * height * stretch)
   const channelLength = width * height
   const data = new Float32Array(3 * channelLength)
   for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++)
-      data[y * width + x] = pixels[y * image.width + left + x] / 127.5 - 1
+    for (let x = 0; x < width; x++) {
+      const index = y * image.width + left + Math.floor(x / stretch)
+      const weight = (x / stretch) % 1
+      data[y * width + x] = (pixels[index] * (1 - weight) + pixels[index + 1] * weight) / 127.5 - 1
+    }
   }
   data.copyWithin(channelLength, 0, channelLength).copyWithin(2 * channelLength, 0, channelLength)
   return { data, dims: [1, 3, height, width] }
+}
+
+/** The model drops letters from condensed type, so an unsure line is read again, widened. */
+async function recognizeCharacters(
+  image: GrayImage,
+  span: Span,
+  models: Models,
+): Promise<Character[]> {
+  async function recognizeAtStretch(stretch: number): Promise<Character[]> {
+    const output = await runModel(models.recognition, buildRecognitionInput(image, span, stretch))
+    return decodeCharacters(output, models.alphabet).map((character) => ({
+      ...character,
+      position: span.start + character.position / stretch,
+    }))
+  }
+
+  const characters = await recognizeAtStretch(1)
+  const confidence = getMeanCharacterConfidence(characters)
+  if (confidence >= MIN_FIRST_PASS_CONFIDENCE) return characters
+  const stretched = await recognizeAtStretch(CONDENSED_TYPE_STRETCH)
+  return getMeanCharacterConfidence(stretched) > confidence ? stretched : characters
 }
 
 /** The detector often misses an amount that stands apart, so the span grows to include one. */
@@ -46,8 +72,11 @@ export async function readLine(strip: LineStrip, models: Models): Promise<LineRe
   const fractionInput = buildFractionInput(strip.fractionImage)
   const numerals = decodeNumerals(await runModel(models.fraction, fractionInput))
   const span = expandSpan(strip.textSpan, numerals)
-  const recognitionInput = buildRecognitionInput(strip.recognitionImage, span)
-  const output = await runModel(models.recognition, recognitionInput)
-  const characters = decodeCharacters(output, models.alphabet, span.start)
-  return { ...mergeReadings(characters, numerals, span), span }
+  const characters = await recognizeCharacters(strip.recognitionImage, span, models)
+  const isInSpan = ({ start, end }: Span): boolean => start >= span.start && end <= span.end
+  const reading = mergeReadings(characters, {
+    fractions: numerals.fractions.filter(isInSpan),
+    digits: numerals.digits.filter(isInSpan),
+  })
+  return { ...reading, span }
 }

@@ -1,35 +1,37 @@
 import {
+  type OutlineMeasures,
   getBoundingBox,
   getBoxCorners,
   mapCorners,
   measureOutline,
 } from "@/kitchen/reading/photo/geometry"
 import type { RecognizedLine } from "@/kitchen/reading/photo/recognizedPage"
-import { FRACTION_STRIP_HEIGHT, type GrayImage, RECOGNITION_STRIP_HEIGHT } from "../messages"
-import { createContext } from "./canvas"
+import { FRACTION_STRIP_HEIGHT, RECOGNITION_STRIP_HEIGHT } from "../messages"
+import { drawStrip, findCoreBand, getStripTransform } from "./grayStrips"
 import type { InferencePool } from "./inferencePool"
 import type { LineRegion } from "./lineRegions"
 
 // In line heights.
 const RIGHT_MARGIN = 0.75
-const OPAQUE_ALPHA = 255
+const MIN_TIGHTENED_LENGTH = 2
+const MIN_X_HEIGHT = 0.18
+// In x-heights: the room for ascenders above the core band, and for descenders below it.
+const ASCENT = 1
+const DESCENT = 0.75
 
-/** Pixels beyond the edge of the photo are transparent, and take the mean value of the others. */
-function convertToGray({ width, height, data }: ImageData): GrayImage {
-  const pixels = new Uint8Array(width * height)
-  const transparentIndexes: number[] = []
-  let sum = 0
-  for (let index = 0, offset = 0; index < pixels.length; index++, offset += 4) {
-    if (data[offset + 3] === OPAQUE_ALPHA) {
-      pixels[index] = 0.3 * data[offset] + 0.59 * data[offset + 1] + 0.11 * data[offset + 2]
-      sum += pixels[index]
-    } else {
-      transparentIndexes.push(index)
-    }
-  }
-  const mean = sum / (pixels.length - transparentIndexes.length)
-  for (const index of transparentIndexes) pixels[index] = mean
-  return { width, height, pixels }
+/** The detector's outlines are loose around small print, which both models then read badly. */
+function tightenOutline(bitmap: ImageBitmap, outline: OutlineMeasures): OutlineMeasures {
+  const length = outline.width / outline.height
+  if (length < MIN_TIGHTENED_LENGTH) return outline
+  const transform = getStripTransform(outline, 0)
+  const core = findCoreBand(drawStrip(bitmap, transform, length, FRACTION_STRIP_HEIGHT))
+  const xHeight = core.end - core.start
+  if (xHeight < MIN_X_HEIGHT) return outline
+  const top = Math.max(0, core.start - ASCENT * xHeight)
+  const bottom = Math.min(1, core.end + DESCENT * xHeight)
+
+  const center = transform.transformPoint({ x: length / 2, y: (top + bottom) / 2 })
+  return { ...outline, center, height: outline.height * (bottom - top) }
 }
 
 /** Straightens one region of `bitmap` into a strip and reads it. */
@@ -38,35 +40,21 @@ export async function readRegion(
   region: LineRegion,
   pool: InferencePool,
 ): Promise<RecognizedLine> {
-  const { center, width, height, angle } = measureOutline(region.corners)
-  const textSpan = { start: region.leftClearance, end: region.leftClearance + width / height }
-  const stripToPage = new DOMMatrix()
-    .translate(center.x, center.y)
-    .rotate((angle * 180) / Math.PI)
-    .scale(height)
-    .translate(-(textSpan.start + textSpan.end) / 2, -0.5)
-
-  function drawStrip(stripHeight: number): GrayImage {
-    const stripWidth = Math.ceil((textSpan.end + RIGHT_MARGIN) * stripHeight)
-    const context = createContext(stripWidth, stripHeight)
-    context.setTransform(new DOMMatrix().scale(stripHeight).multiply(stripToPage.inverse()))
-    context.drawImage(bitmap, 0, 0)
-    return convertToGray(context.getImageData(0, 0, stripWidth, stripHeight))
-  }
+  const looseOutline = measureOutline(region.corners)
+  const outline = tightenOutline(bitmap, looseOutline)
+  const leftMargin = (region.leftClearance * looseOutline.height) / outline.height
+  const textSpan = { start: leftMargin, end: leftMargin + outline.width / outline.height }
+  const transform = getStripTransform(outline, leftMargin)
+  const length = textSpan.end + RIGHT_MARGIN
 
   const { span, ...reading } = await pool.readLine({
-    recognitionImage: drawStrip(RECOGNITION_STRIP_HEIGHT),
-    fractionImage: drawStrip(FRACTION_STRIP_HEIGHT),
+    recognitionImage: drawStrip(bitmap, transform, length, RECOGNITION_STRIP_HEIGHT),
+    fractionImage: drawStrip(bitmap, transform, length, FRACTION_STRIP_HEIGHT),
     textSpan,
   })
-  const stripCorners = getBoxCorners({
-    x: span.start,
-    y: 0,
-    width: span.end - span.start,
-    height: 1,
-  })
-  const corners = mapCorners(stripCorners, (point) => {
-    const { x, y } = stripToPage.transformPoint(point)
+  const spanBox = { x: span.start, y: 0, width: span.end - span.start, height: 1 }
+  const corners = mapCorners(getBoxCorners(spanBox), (point) => {
+    const { x, y } = transform.transformPoint(point)
     return { x: Math.round(x), y: Math.round(y) }
   })
   return { ...reading, corners, box: getBoundingBox(corners) }

@@ -1,3 +1,4 @@
+import { createLazyComponent } from "@/components/createLazyComponent"
 import type { RouteTable } from "../navigation/routeTable"
 
 declare global {
@@ -8,4 +9,11 @@ declare global {
   }
 }
 
-export const transferRoutes: RouteTable = {}
+export const transferRoutes: RouteTable = {
+  ImportPreview: {
+    path: "import-preview",
+    component: createLazyComponent(
+      async () => (await import("./ImportPreviewScreen")).ImportPreviewScreen,
+    ),
+  },
+}

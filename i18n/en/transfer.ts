@@ -1,1 +1,70 @@
-export const transfer = {} as const
+export const transfer = {
+  openFile: "Open a recipe file",
+  openFileHelp: "Recipes from a friend, or your collection from another app",
+  title: "Import Preview",
+  choose: {
+    heading: "Choose a recipe file",
+    message:
+      "It can come from a friend, or from Paprika, Mela, Crouton, Recipe Keeper, Copy Me That, Plan to Eat, Nextcloud, MasterCook or Meal-Master.",
+    submit: "Choose a file",
+    another: "Choose another file",
+  },
+  reading: "Reading the file…",
+  saving_one: "Adding 1 recipe…",
+  saving_other: "Adding {{count}} recipes…",
+  found_one: "1 recipe found",
+  found_other: "{{count}} recipes found",
+  duplicateCount_one: "1 is already in your box.",
+  duplicateCount_other: "{{count}} are already in your box.",
+  duplicate: "Already in your box",
+  ingredientCount_one: "1 ingredient",
+  ingredientCount_other: "{{count}} ingredients",
+  hasImage: "Picture",
+  pageCount_one: "1 scanned page",
+  pageCount_other: "{{count}} scanned pages",
+  selectAll: "Tick all",
+  selectNone: "Untick all",
+  addAll: "Add all",
+  addSelected_one: "Add 1 recipe",
+  addSelected_other: "Add {{count}} recipes",
+  added_one: "1 recipe added",
+  added_other: "{{count}} recipes added",
+  stopped_one: "1 recipe was added before the import stopped. Trying again will not add it twice.",
+  stopped_other:
+    "{{count}} recipes were added before the import stopped. Trying again will not add them twice.",
+  corruptImages_one: "1 picture could not be opened, so its recipe was added without it.",
+  corruptImages_other:
+    "{{count}} pictures could not be opened, so their recipes were added without them.",
+  missingImages:
+    "Some pictures are not in this file. If it came out of a zip file, open the zip itself to bring the pictures too.",
+  skipped: {
+    title_one: "1 item was skipped",
+    title_other: "{{count}} items were skipped",
+    message: "Everything else can be added.",
+    show: "See why",
+    hide: "Hide",
+  },
+  refusal: {
+    notABundle: "This file isn't a recipe bundle.",
+    update: "Update the app",
+    tooBig: "This file is too big to open.",
+    notRead: "This file could not be read.",
+  },
+  reasons: {
+    unrecognized: "No recipe was found in it.",
+    "image-or-pdf": "It is a picture or a PDF. To read a recipe from it, go to Add and scan it.",
+    backup: "It is a backup. Open it by itself to restore it.",
+    "newer-version": "It was made by a newer Butterdish. Open it again once you have updated.",
+    damaged: "It is damaged or incomplete. Ask for it again, or export it again.",
+    encrypted: "It is locked with a password. Unzip it first, then open what is inside.",
+    "wrong-encoding":
+      "It was saved in an older kind of text, so fractions and accents would come out wrong. Save it again, choosing “UTF-8”, then open it here.",
+    empty: "It is empty.",
+    "too-long": "It is far longer than one recipe can be.",
+    "too-large":
+      "It is more than Butterdish can open at once. Export the recipes in smaller groups.",
+    "too-deep": "It has too many zip files inside one another. Unzip it, then open what is inside.",
+    unreadable: "The file could not be opened. Save it on this device, then try again.",
+    "storage-full": "This device is too full to unpack it. Free some space, then try again.",
+  },
+} as const

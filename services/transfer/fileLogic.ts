@@ -1,3 +1,4 @@
-// Load this module only with `import()`, so that fflate stays out of the start-up bundle.
+// Load this module only with `import()`, so that fflate and the readers stay out of the start-up bundle.
 export { createZipWriter } from "@/kitchen/exchange/backup/createZipWriter"
 export { openBackup } from "@/kitchen/exchange/backup/openBackup"
+export { readFiles } from "@/kitchen/exchange/readFiles"

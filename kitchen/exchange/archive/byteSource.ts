@@ -25,3 +25,10 @@ export function createBufferedSource(source: ByteSource): ByteSource {
     },
   }
 }
+
+/** Holds an unpacked archive outside the heap, so that its own entries can be read by range. */
+export interface TemporaryFile {
+  appendChunk(chunk: Uint8Array): void
+  /** Call it after the last `appendChunk`. */
+  openSource(): ByteSource
+}

@@ -1,4 +1,5 @@
 import { Gunzip, Inflate, ZipPassThrough } from "fflate"
+import type { WriteChunk } from "../../text/writeChunk"
 import type { ByteSource } from "./byteSource"
 import { MAX_DOCUMENT_SIZE } from "./limits"
 import { type EntryHeader, findDataOffset } from "./zipDirectory"
@@ -34,13 +35,13 @@ export function joinChunks(chunks: readonly Uint8Array[]): Uint8Array {
 }
 
 /**
- * Passes an entry's uncompressed data to `onChunk`, and stops early once `prefixSize` bytes have
+ * Passes an entry's uncompressed data to `writeChunk`, and stops early once `prefixSize` bytes have
  * been passed. Resolves to false where the data is corrupt or disagrees with `header`.
  */
 export async function streamEntry(
   source: ByteSource,
   header: EntryHeader,
-  onChunk: (chunk: Uint8Array) => void,
+  writeChunk: WriteChunk<Uint8Array>,
   prefixSize = Infinity,
 ): Promise<boolean> {
   const dataOffset = await findDataOffset(source, header)
@@ -61,7 +62,7 @@ export async function streamEntry(
     for (const output of outputs) {
       checksum.push(output)
       if (checksum.size > header.size) return false
-      onChunk(output)
+      await writeChunk(output)
     }
     if (checksum.size >= prefixSize) return true
   }
@@ -73,19 +74,22 @@ export function hasGzipSignature(prefix: Uint8Array): boolean {
   return prefix[0] === 0x1f && prefix[1] === 0x8b
 }
 
-export function decompressGzip(
-  compressed: Uint8Array,
-): { kind: "ok"; bytes: Uint8Array } | { kind: "damaged" | "too-large" } {
+/** `size` is the number of bytes that were produced, also before a failure. */
+type GzipResult = { size: number } & (
+  { kind: "ok"; bytes: Uint8Array } | { kind: "damaged" | "too-large" }
+)
+
+export function decompressGzip(compressed: Uint8Array): GzipResult {
   const decompress = createDecompressor(new Gunzip())
   const chunks: Uint8Array[] = []
   let size = 0
   for (let start = 0; start < compressed.length; start += CHUNK_SIZE) {
     const end = start + CHUNK_SIZE
     const outputs = decompress(compressed.subarray(start, end), end >= compressed.length)
-    if (!outputs) return { kind: "damaged" }
+    if (!outputs) return { kind: "damaged", size }
     for (const output of outputs) size += output.length
-    if (size > MAX_DOCUMENT_SIZE) return { kind: "too-large" }
+    if (size > MAX_DOCUMENT_SIZE) return { kind: "too-large", size }
     chunks.push(...outputs)
   }
-  return { kind: "ok", bytes: joinChunks(chunks) }
+  return { kind: "ok", bytes: joinChunks(chunks), size }
 }

@@ -9,3 +9,7 @@ export const MAX_DOCUMENT_SIZE = 150 * MEGABYTE
 export const MAX_ENTRY_COUNT = 100_000
 /** The number of archives that may enclose a file. */
 export const MAX_ARCHIVE_DEPTH = 3
+/** The length of a document that is not JSON, in characters. Such documents embed no images. */
+export const MAX_MARKUP_LENGTH = 50 * MEGABYTE
+/** The number of recipes in one import. */
+export const MAX_RECIPE_COUNT = 20_000

@@ -1,3 +1,4 @@
+import type { WriteChunk } from "../../text/writeChunk"
 import { type ByteSource, createBufferedSource } from "./byteSource"
 import { joinChunks, streamEntry } from "./decompress"
 import { MAX_DOCUMENT_SIZE, MAX_ENTRY_COUNT, MAX_FILE_SIZE, MAX_UNPACKED_SIZE } from "./limits"
@@ -15,7 +16,7 @@ export interface ZipEntry {
   /** Resolves to the first `byteCount` bytes, or to undefined where they are corrupt. */
   readPrefix(byteCount: number): Promise<Uint8Array | undefined>
   /** Streams an entry of any size. Resolves to false where it is corrupt. */
-  readChunks(onChunk: (chunk: Uint8Array) => void): Promise<boolean>
+  readChunks(writeChunk: WriteChunk<Uint8Array>): Promise<boolean>
 }
 
 export type ZipOpenResult =
@@ -26,7 +27,8 @@ export type ZipOpenResult =
 function createEntry(source: ByteSource, header: EntryHeader): ZipEntry {
   async function readPrefix(byteCount: number): Promise<Uint8Array | undefined> {
     const chunks: Uint8Array[] = []
-    const isIntact = await streamEntry(source, header, (chunk) => chunks.push(chunk), byteCount)
+    const collectChunk = async (chunk: Uint8Array): Promise<void> => void chunks.push(chunk)
+    const isIntact = await streamEntry(source, header, collectChunk, byteCount)
     return isIntact ? joinChunks(chunks).subarray(0, byteCount) : undefined
   }
   return {
@@ -34,7 +36,7 @@ function createEntry(source: ByteSource, header: EntryHeader): ZipEntry {
     size: header.size,
     readBytes: async () => (header.size > MAX_DOCUMENT_SIZE ? undefined : readPrefix(Infinity)),
     readPrefix,
-    readChunks: (onChunk) => streamEntry(source, header, onChunk),
+    readChunks: (writeChunk) => streamEntry(source, header, writeChunk),
   }
 }
 

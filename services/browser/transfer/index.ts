@@ -1,7 +1,9 @@
 import type { DocumentPickerAsset } from "expo-document-picker"
 import type { OpenedFile, TransferServices } from "../../contracts/transfer"
 import { createFilePicker } from "../../expo/filePicker"
+import { incomingFiles } from "./incomingFiles"
 import { openBrowserFile } from "./openBrowserFile"
+import { temporaryFiles } from "./temporaryFiles"
 
 function openPickedAsset({ file, name, uri }: DocumentPickerAsset): OpenedFile {
   URL.revokeObjectURL(uri)
@@ -10,5 +12,5 @@ function openPickedAsset({ file, name, uri }: DocumentPickerAsset): OpenedFile {
 }
 
 export function createTransferServices(): TransferServices {
-  return { filePicker: createFilePicker(openPickedAsset) }
+  return { filePicker: createFilePicker(openPickedAsset), incomingFiles, temporaryFiles }
 }

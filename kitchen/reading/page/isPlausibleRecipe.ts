@@ -33,7 +33,7 @@ export function isPlausibleRecipe({ ingredients, steps }: Draft): boolean {
   const usesIngredients =
     usedCount >= ingredientWords.length * MIN_USED_SHARE ||
     /ingredien|zutaten|everything|together/.test(foldedMethod)
-  const isEnglish = /\b(?:the|and|until)\b/.test(foldedMethod)
+  const isEnglish = /\b(?:the|and|until|with|before|after)\b/.test(foldedMethod)
   if (!usesIngredients || !isEnglish) return usesIngredients
 
   const instructions = steps

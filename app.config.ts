@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config"
+import { transferInfoPlist, transferIntentFilters } from "./config/transferConfig"
 
 const APPLICATION_ID = process.env.APPLICATION_ID ?? "app.butterdish.recipes"
 const PAGE_COLOR = "#FAF6F0"
@@ -16,10 +17,11 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
-    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: true } },
+    infoPlist: { ...transferInfoPlist, NSAppTransportSecurity: { NSAllowsArbitraryLoads: true } },
   },
   android: {
     package: APPLICATION_ID,
+    intentFilters: transferIntentFilters,
     adaptiveIcon: {
       foregroundImage: "./assets/icons/adaptive-foreground.png",
       monochromeImage: "./assets/icons/adaptive-monochrome.png",

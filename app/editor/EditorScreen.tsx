@@ -15,6 +15,7 @@ import { FormProvider } from "react-hook-form"
 import { View, type ViewStyle } from "react-native"
 import { ScannedPagesPanel } from "../scan/ScannedPagesPanel"
 import { EditorFields } from "./EditorFields"
+import { PasteRecipeButton } from "./PasteRecipeButton"
 import { useEditorSession } from "./useEditorSession"
 
 function Editor({ id }: { id: string }): ReactElement {
@@ -44,6 +45,13 @@ function Editor({ id }: { id: string }): ReactElement {
   }
   const [submitForm] = useAsyncAction(() => form.handleSubmit(saveAndLeave)())
 
+  const { errors, isDirty } = form.formState
+  function closeIfUntouched(): void {
+    if (isDirty || !message) return
+    releaseGuard()
+    void closeSession()
+  }
+
   const Container = showsPagesBeside ? Row : Column
   return (
     <Screen
@@ -52,7 +60,7 @@ function Editor({ id }: { id: string }): ReactElement {
       width={showsPagesBeside ? "wide" : "reading"}
       footer={
         <>
-          {Object.keys(form.formState.errors).length > 0 && (
+          {Object.keys(errors).length > 0 && (
             <View style={$errorSummary}>
               <FieldError message={t("editor.errors.summary")} />
             </View>
@@ -69,13 +77,7 @@ function Editor({ id }: { id: string }): ReactElement {
       }
     >
       {message ? <Banner message={message} /> : null}
-      {isNew && session.sourceType === "manual" && session.draft.title === "" && (
-        <Button
-          icon="clipboard-outline"
-          label={t("editor.pasteWhole")}
-          onPress={() => navigation.replace("PasteText")}
-        />
-      )}
+      <PasteRecipeButton session={session} onBeforeLeave={closeIfUntouched} />
       <Container gap="lg" style={showsPagesBeside && $columns}>
         {pages.length > 0 && (
           <Column fills={showsPagesBeside}>

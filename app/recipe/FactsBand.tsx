@@ -2,21 +2,15 @@ import { Row } from "@/components/Flex"
 import { ScaleControl } from "@/components/ScaleControl"
 import { Text } from "@/components/Text"
 import { t } from "@/i18n"
-import { formatDuration } from "@/i18n/formatDuration"
-import { type Recipe, getTotalMinutes } from "@/kitchen/recipe/recipe"
+import { formatTimes } from "@/i18n/formatTimes"
+import type { Recipe } from "@/kitchen/recipe/recipe"
 import { defineStyle, useTheme } from "@/theme"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
 export function FactsBand({ recipe }: { recipe: Recipe }): ReactElement | null {
   const theme = useTheme()
-  const { prepMin = 0, cookMin = 0 } = recipe
-  const totalMin = getTotalMinutes(recipe) ?? 0
-  const times = [
-    { label: t("recipe.prepTime"), minutes: prepMin },
-    { label: t("recipe.cookTime"), minutes: cookMin },
-    { label: t("recipe.totalTime"), minutes: totalMin > Math.max(prepMin, cookMin) ? totalMin : 0 },
-  ].filter(({ minutes }) => minutes > 0)
+  const times = formatTimes(recipe)
   const isScalable =
     recipe.ingredients.length > 0 || Boolean(recipe.baseServings || recipe.yieldText)
   if (!isScalable && times.length === 0) return null
@@ -30,13 +24,13 @@ export function FactsBand({ recipe }: { recipe: Recipe }): ReactElement | null {
       )}
       {times.length > 0 && (
         <Row wraps gap="md" style={$half(theme)}>
-          {times.map(({ label, minutes }) => (
+          {times.map(({ label, duration }) => (
             <View key={label} accessible>
               <Text variant="small" color="textMuted" isCentered>
                 {label}
               </Text>
               <Text variant="bodyBold" isCentered>
-                {formatDuration(minutes)}
+                {duration}
               </Text>
             </View>
           ))}

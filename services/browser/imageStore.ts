@@ -1,4 +1,3 @@
-import { formatDigest } from "@/kitchen/text/hashContent"
 import { openDB } from "idb"
 import {
   type ImageInput,
@@ -9,6 +8,7 @@ import {
 } from "../contracts/images"
 import { attemptWrite } from "../contracts/storage"
 import { createEmitter } from "../events/createEmitter"
+import { hashBytes } from "../expo/hashBytes"
 import { encodeJpeg } from "./encodeJpeg"
 
 const DATABASE_NAME = "butterdish-images"
@@ -58,8 +58,7 @@ export function createBrowserImageStore(): ImageStore {
         .catch(() => undefined)
       if (!encoded) return { kind: "unreadable-image" }
       const { blob, width, height } = encoded
-      const digest = await crypto.subtle.digest("SHA-256", await blob.arrayBuffer())
-      const imageRef = `${formatDigest(new Uint8Array(digest))}.jpg`
+      const imageRef = `${await hashBytes(new Uint8Array(await blob.arrayBuffer()))}.jpg`
       const result = await attemptWrite(() => writeBlob(imageRef, blob))
       return result.kind === "ok" ? { kind: "ok", imageRef, width, height } : result
     },

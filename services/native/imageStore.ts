@@ -1,6 +1,5 @@
 import { isImageRef } from "@/kitchen/recipe/recipe"
-import { formatDigest } from "@/kitchen/text/hashContent"
-import { CryptoDigestAlgorithm, digest, randomUUID } from "expo-crypto"
+import { randomUUID } from "expo-crypto"
 import { Directory, File, Paths } from "expo-file-system"
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator"
 import {
@@ -16,6 +15,7 @@ import {
 } from "../contracts/images"
 import { classifyWriteError } from "../contracts/storage"
 import { createEmitter } from "../events/createEmitter"
+import { hashBytes } from "../expo/hashBytes"
 
 /** Resolved on each use: iOS moves the app's container on update, and may purge its cache. */
 function getImageDirectory(size: ImageSize): Directory {
@@ -56,8 +56,7 @@ async function storeImage(input: ImageInput, rotation: Rotation): Promise<Stored
     return storeImage({ uri: source.uri }, rotation).finally(() => source.delete())
   }
   const { file, width, height } = await encodeJpeg(input.uri, MAX_IMAGE_DIMENSION, rotation)
-  const hash = await digest(CryptoDigestAlgorithm.SHA256, await file.bytes())
-  const imageRef = `${formatDigest(new Uint8Array(hash))}.jpg`
+  const imageRef = `${await hashBytes(await file.bytes())}.jpg`
   await file.move(getImageFile(imageRef, "full"), { overwrite: true })
   return { imageRef, width, height }
 }

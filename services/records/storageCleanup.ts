@@ -1,3 +1,4 @@
+import { findImageRefs } from "@/kitchen/recipe/findImageRefs"
 import { listImageRefs } from "@/kitchen/recipe/recipe"
 import type { CoreServices } from "../contracts/core"
 import { TRASH_RETENTION_DAYS, getTrashKey, loadTrashEntries } from "./trash"
@@ -15,9 +16,7 @@ export async function deleteUnreferencedImages(
   const unreferencedRefs = new Set(candidateRefs)
   if (unreferencedRefs.size === 0) return
   for (const [, value] of await storage.listEntries("")) {
-    if (!value.includes(".jpg")) continue
-    for (const imageRef of value.match(/[0-9a-f]{32}\.jpg/g) ?? [])
-      unreferencedRefs.delete(imageRef)
+    for (const imageRef of findImageRefs(value)) unreferencedRefs.delete(imageRef)
   }
   for (const imageRef of unreferencedRefs) await images.deleteImage(imageRef)
 }

@@ -18,6 +18,7 @@ article + .recipe, .cover + .contents { break-before: page }
 h2 { padding-bottom: 0.1rem; border-bottom: 0.5pt solid }
 h3 { margin: 0.4rem 0 0.1rem; font-size: 1rem; font-style: italic }
 ul, ol { padding-left: 2rem }
+li b { font-size: 1.1rem; line-height: 1 }
 ol li { margin-bottom: 0.25rem }
 ol li::marker { font-weight: bold }
 li, .paragraph { white-space: pre-line }

@@ -13,8 +13,9 @@ import { writeDocumentHtml } from "@/kitchen/pages/writeDocumentHtml"
 import { RECORD_TYPES } from "@/kitchen/records/parseRecord"
 import { buildFileName } from "@/kitchen/text/buildFileName"
 import { splitIntoBatches } from "@/kitchen/text/splitIntoBatches"
-import type { ReportProgress, WriteChunk } from "@/kitchen/text/writeChunk"
+import type { ReportProgress } from "@/kitchen/text/writeChunk"
 import type { CoreServices } from "../contracts/core"
+import type { WriteFileChunk } from "../contracts/sharing"
 import { buildCookbookDocument } from "../sharing/buildDocuments"
 import { loadStorageSnapshot } from "./loadStorageSnapshot"
 
@@ -27,11 +28,12 @@ function addJson(zip: ZipWriter, name: string, value: unknown): Promise<void> {
 /** Streams a backup to `write`. `missingImageCount` counts named images that are not on the device. */
 export async function writeBackup(
   { storage, images, system }: Pick<CoreServices, "storage" | "images" | "system">,
-  write: WriteChunk<Uint8Array>,
+  write: WriteFileChunk,
   reportProgress: ReportProgress,
 ): Promise<{ missingImageCount: number }> {
   const { createZipWriter } = await import("../transfer/fileLogic")
-  const zip = createZipWriter(write)
+  const imageRefsByBytes = new WeakMap<Uint8Array, string>()
+  const zip = createZipWriter((chunk) => write(chunk, imageRefsByBytes.get(chunk)))
   const snapshot = await loadStorageSnapshot(storage)
   const { recordsByType, quarantine, imageRefs, recipes, categories } = snapshot
   const recordCount = Object.values(recordsByType).flat().length
@@ -56,6 +58,7 @@ export async function writeBackup(
     // One unreadable file must not prevent the backup of everything else.
     const bytes = await images.readImageBytes(imageRef).catch(() => undefined)
     if (!bytes) continue
+    imageRefsByBytes.set(bytes, imageRef)
     await zip.addBytes(IMAGE_DIRECTORY + imageRef, bytes)
     imagePathsByRef.set(imageRef, IMAGE_DIRECTORY + imageRef)
   }

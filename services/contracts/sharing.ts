@@ -32,11 +32,14 @@ export type FileShareResult =
   | { kind: "needs-gesture"; retry(): Promise<FileShareResult> }
   | OutputFailure
 
+/** Give `imageRef` where `chunk` is exactly that stored image, so that it need not be copied. */
+export type WriteFileChunk = (chunk: string | Uint8Array, imageRef?: string) => Promise<void>
+
 export interface OutgoingFile {
   /** A result of `buildFileName`. */
   name: string
   mimeType: string
-  writeContent(write: WriteChunk<string | Uint8Array>): Promise<void>
+  writeContent(write: WriteFileChunk): Promise<void>
 }
 
 export interface OutgoingDocument {

@@ -10,7 +10,7 @@ const COMPRESSION_LEVEL = 3
 export interface ZipWriter {
   /** Compresses the text that `writeText` writes. */
   addText(name: string, writeText: (write: WriteChunk) => Promise<void>): Promise<void>
-  /** Stores `bytes` without compression. */
+  /** Stores `bytes` without compression. `write` receives that same array. */
   addBytes(name: string, bytes: Uint8Array): Promise<void>
   writeDirectory(): Promise<void>
 }

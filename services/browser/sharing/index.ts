@@ -7,7 +7,7 @@ import { createBrowserSharing } from "./sharing"
 export function createSharingServices(core: CoreServices): SharingServices {
   return {
     printer: createBrowserPrinter(),
-    sharing: createBrowserSharing(core.clipboard),
+    sharing: createBrowserSharing(core),
     hashBytes,
   }
 }

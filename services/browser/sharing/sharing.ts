@@ -1,5 +1,5 @@
 import { buildFileName } from "@/kitchen/text/buildFileName"
-import type { Clipboard } from "../../contracts/device"
+import type { CoreServices } from "../../contracts/core"
 import {
   type FileShareResult,
   type OutgoingFile,
@@ -44,11 +44,11 @@ async function shareWrittenFile(file: File): Promise<FileShareResult> {
   return shareOrDownload(file)
 }
 
-function shareFile(file: OutgoingFile): Promise<FileShareResult> {
-  return writeOutgoingFile(file).then(shareWrittenFile, classifyOutputError)
-}
+export function createBrowserSharing({ clipboard, images }: CoreServices): Sharing {
+  function shareFile(file: OutgoingFile): Promise<FileShareResult> {
+    return writeOutgoingFile(images, file).then(shareWrittenFile, classifyOutputError)
+  }
 
-export function createBrowserSharing(clipboard: Clipboard): Sharing {
   return {
     documentFormat: "html",
     async shareText(text) {
@@ -56,7 +56,7 @@ export function createBrowserSharing(clipboard: Clipboard): Sharing {
       return result ?? { kind: (await clipboard.writeText(text)) ? "copied" : "failed" }
     },
     shareFile,
-    saveFile: (file) => writeOutgoingFile(file).then(downloadFile, classifyOutputError),
+    saveFile: (file) => writeOutgoingFile(images, file).then(downloadFile, classifyOutputError),
     shareDocument: ({ title, writeHtml }) =>
       shareFile({
         name: buildFileName(title, "html"),

@@ -1,32 +1,90 @@
+import { isArrayOf, isNumber, isObject, isOptional, isString } from "@/kitchen/records/guards"
+import { createStoredValue } from "@/services/records/storedValue"
 import { createStore, type StoreApi } from "zustand"
+import type { AppContext } from "./appContext"
+import { createNoticeStore } from "./noticeStore"
+
+/** A recipe that was never opened in Cook Mode has no Finish to clear its size and ticks. */
+const UNSTARTED_PROGRESS_LIFETIME_MS = 24 * 60 * 60 * 1000
 
 export interface CookingProgress {
   scaleFactor: number
   /** See `getIngredientKey`. */
   checkedKeys: string[]
+  /** Counts the steps that are not headings. Absent until the recipe is opened in Cook Mode. */
+  stepIndex?: number
+  /** Epoch milliseconds. */
+  updateTime: number
 }
+
+type ProgressByRecipeId = Record<string, CookingProgress | undefined>
 
 export interface CookingProgressState {
-  progressByRecipeId: Record<string, CookingProgress | undefined>
-  updateProgress(recipeId: string, changes: Partial<CookingProgress>): void
+  progressByRecipeId: ProgressByRecipeId
+  load(): Promise<void>
+  updateProgress(recipeId: string, changes: Partial<CookingProgress>): Promise<void>
+  clearProgress(recipeId: string): Promise<void>
 }
 
-export const INITIAL_PROGRESS: CookingProgress = { scaleFactor: 1, checkedKeys: [] }
+export const INITIAL_PROGRESS: CookingProgress = { scaleFactor: 1, checkedKeys: [], updateTime: 0 }
 
 /** Includes the text, so that an edit of the recipe never moves a tick to another ingredient. */
 export function getIngredientKey(index: number, raw: string): string {
   return `${index}:${raw}`
 }
 
-export function createCookingProgressStore(): StoreApi<CookingProgressState> {
-  return createStore<CookingProgressState>((set) => ({
-    progressByRecipeId: {},
-    updateProgress: (recipeId, changes) =>
-      set(({ progressByRecipeId }) => ({
-        progressByRecipeId: {
-          ...progressByRecipeId,
-          [recipeId]: { ...(progressByRecipeId[recipeId] ?? INITIAL_PROGRESS), ...changes },
-        },
-      })),
-  }))
+function isCookingProgress(value: unknown): value is CookingProgress {
+  return (
+    isObject(value) &&
+    isNumber(value.scaleFactor) &&
+    value.scaleFactor > 0 &&
+    isArrayOf(value.checkedKeys, isString) &&
+    isOptional(value.stepIndex, isNumber) &&
+    isNumber(value.updateTime)
+  )
+}
+
+/** Leaves out the entries that are invalid or have expired. */
+function parseProgress(
+  stored: Record<string, unknown> = {},
+  currentTime: number,
+): ProgressByRecipeId {
+  const progressByRecipeId: ProgressByRecipeId = {}
+  for (const [recipeId, progress] of Object.entries(stored)) {
+    if (!isCookingProgress(progress)) continue
+    const isRecent = currentTime - progress.updateTime < UNSTARTED_PROGRESS_LIFETIME_MS
+    if (isRecent || progress.stepIndex !== undefined) progressByRecipeId[recipeId] = progress
+  }
+  return progressByRecipeId
+}
+
+export function createCookingProgressStore(context: AppContext): StoreApi<CookingProgressState> {
+  const { storage, system } = context.services
+  const storedProgress = createStoredValue(storage, "cooking-progress", isObject)
+
+  return createStore<CookingProgressState>((set, get) => {
+    function applyStored(stored: Record<string, unknown> | undefined): void {
+      set({ progressByRecipeId: parseProgress(stored, system.getTime()) })
+    }
+
+    async function writeProgress(recipeId: string, progress?: CookingProgress): Promise<void> {
+      set({ progressByRecipeId: { ...get().progressByRecipeId, [recipeId]: progress } })
+      const result = await storedProgress.update((stored) => ({
+        ...parseProgress(stored, system.getTime()),
+        [recipeId]: progress,
+      }))
+      context.getStore(createNoticeStore).getState().reportWrite(result)
+    }
+
+    storedProgress.subscribe(applyStored)
+    return {
+      progressByRecipeId: {},
+      load: async () => applyStored(await storedProgress.load()),
+      updateProgress(recipeId, changes) {
+        const current = get().progressByRecipeId[recipeId] ?? INITIAL_PROGRESS
+        return writeProgress(recipeId, { ...current, ...changes, updateTime: system.getTime() })
+      },
+      clearProgress: (recipeId) => writeProgress(recipeId),
+    }
+  })
 }

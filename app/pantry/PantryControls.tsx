@@ -21,7 +21,7 @@ export function PantryControls({ view }: { view: PantryView }): ReactElement {
   const addItems = useAppStore(createPantryStore, (state) => state.addItems)
   const removeItems = useAppStore(createPantryStore, (state) => state.removeItems)
   const { showUndo } = useNotices()
-  const { isWide } = useLayout()
+  const { isWide, isCompact } = useLayout()
   const [query, setQuery] = useState("")
 
   function changeQuery(text: string): void {
@@ -65,7 +65,7 @@ export function PantryControls({ view }: { view: PantryView }): ReactElement {
     <>
       <EntryField
         label={t("pantry.fieldLabel")}
-        placeholder={items.length === 0 ? t("pantry.placeholder") : undefined}
+        placeholder={items.length === 0 && !isCompact ? t("pantry.placeholder") : undefined}
         addLabel={t("pantry.addLabel")}
         autoCapitalize="none"
         value={query}

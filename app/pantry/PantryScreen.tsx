@@ -4,6 +4,7 @@ import { Column } from "@/components/Flex"
 import { Screen } from "@/components/Screen"
 import { ScreenTitle } from "@/components/ScreenTitle"
 import { useAppNavigation } from "@/hooks/useAppNavigation"
+import { useLayout } from "@/hooks/useLayout"
 import { t } from "@/i18n"
 import type { PantryMatch } from "@/kitchen/pantry/rankRecipes"
 import type { ReactElement } from "react"
@@ -18,11 +19,13 @@ const renderMatchCard = (match: PantryMatch): ReactElement => <PantryMatchCard m
 export function PantryScreen(): ReactElement {
   const view = usePantryView()
   const navigation = useAppNavigation()
+  const { isCompact } = useLayout()
   const shoppingButton = (
     <Button
       variant="plain"
       icon="basket-outline"
-      label={t("shopping.title")}
+      label={t(isCompact ? "library.shopping" : "shopping.title")}
+      aria-label={t("shopping.title")}
       onPress={() => navigation.navigate("ShoppingList")}
     />
   )

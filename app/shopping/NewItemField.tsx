@@ -19,7 +19,6 @@ export function NewItemField({ addItem }: Pick<ShoppingListControls, "addItem">)
   return (
     <EntryField
       label={t("shopping.fieldLabel")}
-      placeholder={t("shopping.placeholder")}
       addLabel={t("shopping.addLabel")}
       value={text}
       onChangeText={setText}

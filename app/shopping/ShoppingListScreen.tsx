@@ -23,7 +23,6 @@ export function ShoppingListScreen(): ReactElement {
   return (
     <Screen
       title={t("shopping.title")}
-      actions={clearButton}
       footer={remainingLines.length > 0 && <ShoppingExportButtons lines={remainingLines} />}
     >
       <NewItemField addItem={list.addItem} />
@@ -44,6 +43,7 @@ export function ShoppingListScreen(): ReactElement {
               </Fragment>
             ))}
           </View>
+          {clearButton}
         </Panel>
       )}
     </Screen>

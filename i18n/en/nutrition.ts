@@ -7,7 +7,7 @@ export const nutrition = {
   carbs: "Carbs",
   fat: "Fat",
   grams: "{{grams}} g",
-  partial: "This is a partial estimate. It leaves out:",
+  partial: "A partial estimate, without:",
   insufficient:
     "There is too little to go on. To work out the nutrition, Butterdish needs to know the food and the amount in at least half of the ingredients.",
   credit: "A rough guide, from the food tables of the US Department of Agriculture (USDA).",

@@ -1,10 +1,11 @@
 export const pantry = {
   fieldLabel: "What do you have?",
-  placeholder: "eggs, flour",
+  placeholder: "For example, eggs",
   addLabel: "Add ingredient",
   suggestionLabel: "Add {{name}}",
   clear: "Start again",
   cleared: "Your ingredients have been cleared.",
+  matchCount_zero: "No recipes fit",
   matchCount_one: "1 recipe fits",
   matchCount_other: "{{count}} recipes fit",
   availability: "Have {{availableCount}} of {{totalCount}}",

@@ -1,7 +1,6 @@
 export const shopping = {
   title: "Shopping list",
   fieldLabel: "Something to buy",
-  placeholder: "2 lemons",
   addLabel: "Add to the list",
   addAll: "Add to shopping list",
   addUnchecked: "Add unticked to shopping list",
@@ -16,9 +15,8 @@ export const shopping = {
   clearChecked: "Clear ticked",
   cleared: "The ticked things have been cleared.",
   send: "Send as text",
-  copied: "List copied. Paste it into a message.",
+  sendShort: "Send",
   printFailed: "The list could not be printed. Try again, or send it as text.",
-  sendFailed: "The list could not be sent. Try again, or print it.",
   loadFailed: "Your shopping list could not be opened. Close Butterdish and open it again.",
   empty: {
     heading: "Nothing to buy",

@@ -1,23 +1,38 @@
 import { findUnit } from "../amounts/units"
 import { hasTrait } from "./food"
-import { matchLine } from "./matchLine"
+import { findFoodByName } from "./foodTable"
+import { type MatchedLine, matchLine } from "./matchLine"
 import { createTokenSet } from "./tokenizeFoodText"
 import { getCupGrams } from "./weighLine"
 
 // An allow list, because any unknown word may change the density: "puffed quinoa", "whipped butter".
 const DENSITY_NEUTRAL_WORDS = createTokenSet(`
-  organic pure natural good quality fresh freshly plain regular raw ripe uncooked dried whole
+  organic pure natural good quality fresh freshly plain regular raw ripe uncooked whole
   white yellow golden light dark red green sharp mild mature extra virgin full fat
   unsalted salted unsweetened unbleached bleached granulated unsulphured runny clear creamy smooth
-  cold chilled softened soft melted cooled room temperature divided level leveled spooned
-  packed firmly toasted roasted blanched shelled pitted seedless rinsed
+  cold chilled softened soft cooled room temperature divided level leveled spooned
+  firmly toasted roasted blanched shelled pitted seedless rinsed
   chopped coarsely roughly finely shredded grated crumbled diced halved
-  cheese nut powder kernel piece half  of a an one two three four half quarter third and plus about ( ) ,
+  cheese nut kernel piece of a an one two three four half quarter third and plus about ( ) ,
 `)
 
 const DENSITY_CHANGING_SUFFIXES = createTokenSet(`
   or cooked whipped mashed pureed ground sliced flaked slivered crushed heaped heaping loosely gluten
+  dried puffed
 `)
+
+/** True where the words after the name may change the food: "sugar, powdered", "flour (coconut)". */
+function isRedefinedBySuffix({ food, trailingTokens }: MatchedLine): boolean {
+  const words = trailingTokens.filter((token) => /[a-z]/.test(token) && !findUnit(token))
+  const redefinedFoods = [
+    words.find((word) => !DENSITY_NEUTRAL_WORDS.has(word)) ?? "",
+    ...words.flatMap((word) => food.names.map((name) => `${word} ${name}`)),
+  ].flatMap((name) => findFoodByName(name) ?? [])
+  return (
+    words.some((word) => DENSITY_CHANGING_SUFFIXES.has(word)) ||
+    redefinedFoods.some((other) => other.portions.cup !== food.portions.cup)
+  )
+}
 
 /**
  * The weight of a US cup of the food in the ingredient line `raw`. Undefined unless the line names
@@ -34,6 +49,6 @@ export function getGramsPerCup(raw: string): number | undefined {
   const isConfident =
     isExact &&
     [...line.leadingTokens, ...modifiers].every(isAccountedFor) &&
-    !line.trailingTokens.some((token) => DENSITY_CHANGING_SUFFIXES.has(token))
+    !isRedefinedBySuffix(line)
   return isConfident ? getCupGrams(line) : undefined
 }

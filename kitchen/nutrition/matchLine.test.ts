@@ -28,6 +28,7 @@ test.each([
   ["6 chicken thighs, boneless and skinless", "skinless chicken thigh"],
   ["1 cup low-fat milk", "semi skimmed milk"],
   ["1 cup milk (or use nonfat)", "milk"],
+  ["1 cup sour cream (regular or light)", "sour cream"],
   ["Juice of 2 limes", "lime juice"],
   ["1 orange, zested", "orange zest"],
 ])("matches %j to %s", (raw, expectedName) => {

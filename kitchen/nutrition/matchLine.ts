@@ -59,9 +59,13 @@ function findCitrusPart(food: Food, text: string): Food | undefined {
 
 function applyState(food: Food, { leadingTokens, trailingTokens }: LineDescription): Food {
   const text = [...leadingTokens, ...trailingTokens].join(" ")
-  const states = [...leadingTokens, ...(text.match(TRAILING_STATE_PATTERN) ?? [])].flatMap(
-    (token) => [token, STATES_BY_TOKEN.get(token) ?? token],
-  )
+  // In "coconut milk (full fat or light)" neither state is the food's own.
+  const hasChoice = trailingTokens.includes("or")
+  const trailingStates = (!hasChoice && text.match(TRAILING_STATE_PATTERN)) || []
+  const states = [...leadingTokens, ...trailingStates].flatMap((token) => [
+    token,
+    STATES_BY_TOKEN.get(token) ?? token,
+  ])
   return (
     findCitrusPart(food, text) ??
     [...new Set(states)]

@@ -1,6 +1,6 @@
 import type { ParsedLine } from "../amounts/parseLine"
 import { findUnit } from "../amounts/units"
-import type { Food } from "./food"
+import { type Food, hasTrait } from "./food"
 import { type FoodSpan, findFoodByName, findFoodEndingAt, listLineage } from "./foodTable"
 import { createTokenSet, tokenizeFoodText } from "./tokenizeFoodText"
 
@@ -39,12 +39,16 @@ const NEUTRAL_SUFFIXES = createTokenSet(`
   breast leg loin shoulder frond shred
   bean blend bone cap chop crown crumble crystal curl cut cutlet fillet flake flesh floret grain
   granule half heart joint kernel meat medallion part pod portion pulp quarter ring roast root round
-  sauce segment shaving shell spear strand tail thread tip top powder puree paste
+  segment shaving shell spear strand tail thread tip top puree
   boneless skinless fresh frozen raw ripe whole plain cold warm hot large medium small fine thin
   thick beaten torn ground optional room temperature of choice your a an the only about each
 `)
 
-function isNeutralSuffix(token: string): boolean {
+// These are neutral only after a seasoning: "cumin powder" is cumin, "shrimp paste" is not shrimp.
+const SEASONING_SUFFIXES = createTokenSet("paste powder sauce")
+
+function isNeutralSuffix(token: string, food: Food): boolean {
+  if (SEASONING_SUFFIXES.has(token)) return hasTrait(food, "seasoning")
   return NEUTRAL_SUFFIXES.has(token) || /(ed|ly)$/.test(token) || findUnit(token) !== undefined
 }
 
@@ -71,7 +75,7 @@ function createMention(tokens: string[]): FoodMention {
   return {
     tokens,
     food,
-    isExact: !isOtherProduct && suffixes.every(isNeutralSuffix),
+    isExact: !isOtherProduct && suffixes.every((token) => isNeutralSuffix(token, food)),
     modifiers: tokens.slice(0, start).concat(suffixes),
   }
 }
@@ -113,9 +117,15 @@ function listMentions(clause: string[]): FoodMention[] {
   return knownMentions.length > 0 ? knownMentions : mentions
 }
 
+/** Reads "cod, hake or haddock" as "cod or hake or haddock". */
+function replaceListCommas(tokens: string[]): string[] {
+  const lastOrIndex = tokens.lastIndexOf("or")
+  return tokens.map((token, index) => (token === "," && index < lastOrIndex ? "or" : token))
+}
+
 /** Finds the foods in an ingredient's `name`, in the first clause that has any. */
 export function parseFoodName(name: string): FoodName {
-  const clauses = splitTokens(tokenizeFoodText(name), CLAUSE_BOUNDARIES)
+  const clauses = splitTokens(replaceListCommas(tokenizeFoodText(name)), CLAUSE_BOUNDARIES)
   const clause = clauses.find(findLastFood) ?? clauses[0] ?? []
   // The spice has no plural, and tokens do not keep it.
   const mentions = listMentions(clause).map((mention) =>

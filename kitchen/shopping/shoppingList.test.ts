@@ -27,6 +27,7 @@ test.each([
   [["2 cloves garlic", "1 garlic clove"], "3 cloves garlic"],
   [["1 (14 oz) can tomatoes", "2 (14 oz) cans tomatoes"], "3 (14 oz) cans tomatoes"],
   [["2 zorbles", "1 zorble"], "3 zorbles"],
+  [["butter, for frying", "butter, to serve"], "butter"],
   [["Kitchen roll", "kitchen roll"], "Kitchen roll"],
 ])("adds %j up to %j", (lines, expected) => {
   expect(listTexts(lines)).toEqual([expected])

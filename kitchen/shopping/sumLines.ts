@@ -62,9 +62,10 @@ function removeNote(raw: string): string {
 
 /** One line for the total of `rawLines`, which share a `getSumKey`, worded as the largest is. */
 export function sumLines(rawLines: readonly string[]): string {
+  if (rawLines.length === 1) return rawLines[0]
   const sizes = rawLines.map(getTotalSize)
   const largestSize = Math.max(...sizes)
-  if (rawLines.length === 1 || largestSize === 0) return rawLines[0]
+  if (largestSize === 0) return removeNote(rawLines[0])
   const totalSize = sizes.reduce((total, size) => total + size)
   return scaleLine(removeNote(rawLines[sizes.indexOf(largestSize)]), totalSize / largestSize)
 }

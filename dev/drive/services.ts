@@ -1,8 +1,8 @@
+import { createDriveAccess } from "@/services/browser/sync"
 import type { Services } from "@/services/contracts"
+import { TEST_CLIENT_ID, getTestEndpoints } from "./testClient"
 
-export function createDevSyncServices(
-  _services: Services,
-  _driveOrigin: string,
-): Partial<Services> {
-  return {}
+/** The real browser sign-in and Drive client, addressed to the loopback server. */
+export function createDevSyncServices(services: Services, driveOrigin: string): Partial<Services> {
+  return { driveAccess: createDriveAccess(services, TEST_CLIENT_ID, getTestEndpoints(driveOrigin)) }
 }

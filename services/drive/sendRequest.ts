@@ -1,5 +1,6 @@
 import { parseJson } from "@/kitchen/text/parseJson"
 import type { DriveFailure, DriveResult, TokenProvider } from "../contracts/drive"
+import { runWithTimeout } from "./runWithTimeout"
 
 const MAX_RETRY_COUNT = 4
 const FIRST_BACKOFF_MS = 1000
@@ -46,11 +47,10 @@ function classifyErrorResponse(status: number, body: Uint8Array): DriveFailure["
 
 async function sendOnce(
   { fetch, driveOrigin }: DriveConnection,
-  { method, path, query, content, timeoutMs }: DriveRequest,
+  { method, path, query, content }: DriveRequest,
   accessToken: string,
+  signal: AbortSignal,
 ): Promise<DriveResult<Uint8Array>> {
-  const controller = new AbortController()
-  const timer = setTimeout(() => controller.abort(), timeoutMs)
   const search = query ? `?${new URLSearchParams(query)}` : ""
   try {
     const response = await fetch(driveOrigin + path + search, {
@@ -61,15 +61,13 @@ async function sendOnce(
       },
       body: content?.body,
       credentials: "omit",
-      signal: controller.signal,
+      signal,
     })
     const body = new Uint8Array(await response.arrayBuffer())
     if (response.ok) return { kind: "ok", value: body }
     return { kind: classifyErrorResponse(response.status, body) }
   } catch {
-    return { kind: controller.signal.aborted ? "timeout" : "offline" }
-  } finally {
-    clearTimeout(timer)
+    return { kind: "offline" }
   }
 }
 
@@ -79,7 +77,9 @@ async function sendWithBackoff(
   accessToken: string,
 ): Promise<DriveResult<Uint8Array>> {
   for (let retryCount = 0; ; retryCount++) {
-    const result = await sendOnce(connection, request, accessToken)
+    const result = await runWithTimeout(request.timeoutMs, (signal) =>
+      sendOnce(connection, request, accessToken, signal),
+    )
     if (result.kind !== "unavailable" || retryCount === MAX_RETRY_COUNT) return result
     const delayMs = FIRST_BACKOFF_MS * 2 ** retryCount * (0.5 + Math.random() / 2)
     await new Promise((resolve) => setTimeout(resolve, delayMs))

@@ -4,7 +4,7 @@ import {
   type RecordType,
   parseRecord,
 } from "@/kitchen/records/parseRecord"
-import { type WriteStamp, getRecordStateKey } from "@/kitchen/records/record"
+import { type WriteStamp, getRecordStateKey, mergeRecords } from "@/kitchen/records/record"
 import { hashContent } from "@/kitchen/text/hashContent"
 import type { KeyValueStorage, StorageWrite, Unsubscribe } from "../contracts/storage"
 import type { SystemServices } from "../contracts/system"
@@ -39,6 +39,11 @@ export type RecordUpdater<Type extends RecordType> = (
   id: string,
 ) => RecordOf<Type> | undefined
 
+export interface MergeOutcome<Type extends RecordType> {
+  previous: RecordOf<Type> | undefined
+  merged: RecordOf<Type>
+}
+
 /** The only writer of records. Stores subscribe to it, so every write reaches the screens. */
 export interface RecordRepository {
   loadRecords<Type extends RecordType>(type: Type): Promise<LoadedRecords<Type>>
@@ -51,6 +56,18 @@ export interface RecordRepository {
     ids: readonly string[],
     update: RecordUpdater<Type>,
   ): Promise<RecordChange<Type>[]>
+  /** Merges downloaded records, one for each id, into the stored ones in one transaction. */
+  mergeRemoteRecords<Type extends RecordType>(
+    type: Type,
+    remoteRecords: readonly RecordOf<Type>[],
+  ): Promise<MergeOutcome<Type>[]>
+  /** Stores the remote fields of each entry whose record has not changed in the meantime. */
+  setRemoteFields<Type extends RecordType>(
+    type: Type,
+    entries: readonly StoredRecord<Type>[],
+  ): Promise<void>
+  /** Reports each change that `updateRecords` makes in this tab. */
+  subscribeToLocalChanges(listener: () => void): Unsubscribe
   /** Reports changes by this tab and by other tabs. */
   subscribe<Type extends RecordType>(
     type: Type,
@@ -68,10 +85,11 @@ export function createRecordRepository(
   system: SystemServices,
 ): RecordRepository {
   const emitter = createEmitter<{ type: RecordType; changes: RecordChange<RecordType>[] }>()
+  const localChanges = createEmitter<void>()
 
   function computeRecordWrites<Type extends RecordType>(
     type: Type,
-    previous: RecordOf<Type> | undefined,
+    previous: StoredRecord<Type> | undefined,
     { id, record }: RecordChange<Type>,
   ): StorageWrite[] {
     const key = getRecordKey(type, id)
@@ -79,13 +97,14 @@ export function createRecordRepository(
     if (record.id !== id || parseRecord(type, record).kind !== "ok") {
       throw new Error(`Refusing to store an invalid record under key "${key}"`)
     }
-    const write: StorageWrite = [key, JSON.stringify({ record })]
+    const supersededFileId = previous?.remoteFileId ?? previous?.supersededFileId
+    const write: StorageWrite = [key, JSON.stringify({ record, supersededFileId })]
     if (type !== "recipe") return [write]
-    const [before, after] = [previous, record] as RecordOf<"recipe">[]
+    const [before, after] = [previous?.record, record] as RecordOf<"recipe">[]
     return [...computeTrashWrites(before, after, system.getTime()), write]
   }
 
-  async function updateRecords<Type extends RecordType>(
+  async function applyUpdates<Type extends RecordType>(
     type: Type,
     ids: readonly string[],
     update: RecordUpdater<Type>,
@@ -97,10 +116,12 @@ export function createRecordRepository(
       uniqueIds.flatMap((id, index) => {
         const parsed = parseStoredRecord(type, values[index])
         if (parsed.kind === "newer-format") return []
-        const previous = parsed.kind === "ok" ? parsed.stored.record : undefined
-        const record = update(previous, id)
+        const previous = parsed.kind === "ok" ? parsed.stored : undefined
+        const record = update(previous?.record, id)
         const isInvalid = parsed.kind === "invalid"
-        const [before, after] = [previous, record].map((item) => item && getRecordStateKey(item))
+        const [before, after] = [previous?.record, record].map(
+          (item) => item && getRecordStateKey(item),
+        )
         if (before === after && !isInvalid) return []
         changes.push({ id, record })
         return [
@@ -111,6 +132,36 @@ export function createRecordRepository(
     )
     if (changes.length > 0) emitter.emit({ type, changes })
     return changes
+  }
+
+  async function mergeRemoteRecords<Type extends RecordType>(
+    type: Type,
+    remoteRecords: readonly RecordOf<Type>[],
+  ): Promise<MergeOutcome<Type>[]> {
+    const remoteById = Object.fromEntries(remoteRecords.map((record) => [record.id, record]))
+    const outcomes: MergeOutcome<Type>[] = []
+    await applyUpdates(type, Object.keys(remoteById), (previous, id) => {
+      const merged = mergeRecords(previous ?? remoteById[id], remoteById[id])
+      outcomes.push({ previous, merged })
+      return merged
+    })
+    return outcomes
+  }
+
+  function setRemoteFields<Type extends RecordType>(
+    type: Type,
+    entries: readonly StoredRecord<Type>[],
+  ): Promise<void> {
+    const keys = entries.map(({ record }) => getRecordKey(type, record.id))
+    return storage.updateItems(keys, (values) =>
+      entries.flatMap((entry, index): StorageWrite[] => {
+        const parsed = parseStoredRecord(type, values[index])
+        if (parsed.kind !== "ok") return []
+        const { record } = parsed.stored
+        if (getRecordStateKey(record) !== getRecordStateKey(entry.record)) return []
+        return [[keys[index], JSON.stringify({ ...entry, record })]]
+      }),
+    )
   }
 
   async function loadRecords<Type extends RecordType>(type: Type): Promise<LoadedRecords<Type>> {
@@ -126,7 +177,7 @@ export function createRecordRepository(
     }
     if (invalidIds.length > 0) {
       // On a full disk the invalid values stay under their keys, and the next load tries again.
-      await updateRecords(type, invalidIds, (current) => current).catch(() => undefined)
+      await applyUpdates(type, invalidIds, (current) => current).catch(() => undefined)
     }
     return { storedRecords, invalidCount: invalidIds.length, newerFormatIds }
   }
@@ -150,7 +201,14 @@ export function createRecordRepository(
 
   return {
     loadRecords,
-    updateRecords,
+    async updateRecords(type, ids, update) {
+      const changes = await applyUpdates(type, ids, update)
+      if (changes.length > 0) localChanges.emit()
+      return changes
+    },
+    mergeRemoteRecords,
+    setRemoteFields,
+    subscribeToLocalChanges: localChanges.subscribe,
     subscribe: (type, listener) =>
       emitter.subscribe((event) => {
         if (event.type === type) listener(event.changes as RecordChange<typeof type>[])

@@ -8,6 +8,8 @@ export interface StoredRecord<Type extends RecordType> {
   /** The Drive file that holds `record` as it is now. Absent while a change waits to sync. */
   remoteFileId?: string
   remoteModifiedAt?: string
+  /** The `remoteFileId` from before the waiting change. Sync replaces that file without reading it. */
+  supersededFileId?: string
 }
 
 export type StoredRecordResult<Type extends RecordType> =

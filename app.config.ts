@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config"
+import { cookingPermissions, cookingPlugins } from "./config/cookingConfig"
 import { transferInfoPlist, transferIntentFilters } from "./config/transferConfig"
 
 const APPLICATION_ID = process.env.APPLICATION_ID ?? "app.butterdish.recipes"
@@ -21,6 +22,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    permissions: cookingPermissions,
     intentFilters: transferIntentFilters,
     adaptiveIcon: {
       foregroundImage: "./assets/icons/adaptive-foreground.png",
@@ -61,6 +63,7 @@ const config: ExpoConfig = {
     ],
     // expo-ai-kit needs Android 8. Some recipe sites are still served over plain http.
     ["expo-build-properties", { android: { minSdkVersion: 26, usesCleartextTraffic: true } }],
+    ...cookingPlugins,
     "./config/plugins/withIncomingShares",
     "./config/plugins/withLargeAsyncStorage",
     "./config/plugins/withoutMlKitTelemetry",

@@ -1,10 +1,10 @@
 import { useFocusEffect } from "@react-navigation/native"
 import { type ReactElement, useCallback, useId } from "react"
 import { Platform } from "react-native"
-import { Text } from "./Text"
+import { Text, type TextProps } from "./Text"
 
 /** In a browser it also names the tab, and takes the focus that the previous screen gave up. */
-export function ScreenTitle({ title }: { title: string }): ReactElement {
+export function ScreenTitle({ title, ...rest }: { title: string } & TextProps): ReactElement {
   const elementId = useId()
   useFocusEffect(
     useCallback(() => {
@@ -17,7 +17,7 @@ export function ScreenTitle({ title }: { title: string }): ReactElement {
     }, [elementId, title]),
   )
   return (
-    <Text id={elementId} variant="title" headingLevel={1} tabIndex={-1}>
+    <Text id={elementId} variant="title" headingLevel={1} tabIndex={-1} {...rest}>
       {title}
     </Text>
   )

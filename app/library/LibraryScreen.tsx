@@ -9,6 +9,7 @@ import type { ReactElement } from "react"
 import { ResumeCookingBanner } from "../cooking/ResumeCookingBanner"
 import { UnfinishedEditBanners } from "../editor/UnfinishedEditBanners"
 import { ResumeScanBanner } from "../scan/ResumeScanBanner"
+import { SyncAttentionBanner } from "../sync/SyncFailureBanner"
 import { LibraryActions } from "./LibraryActions"
 import { LibraryControls } from "./LibraryControls"
 import { LibraryEmptyView } from "./LibraryEmptyView"
@@ -37,6 +38,7 @@ export function LibraryScreen(): ReactElement {
             <ResumeCookingBanner />
             <UnfinishedEditBanners />
             <ResumeScanBanner />
+            <SyncAttentionBanner />
             {!view.isLibraryEmpty && <LibraryControls view={view} />}
           </Column>
         }

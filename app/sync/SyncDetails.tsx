@@ -5,17 +5,23 @@ import { LiveText } from "@/components/LiveText"
 import { Separator } from "@/components/Panel"
 import { ProgressBar } from "@/components/ProgressBar"
 import { Text } from "@/components/Text"
+import { showToast } from "@/components/Toasts"
 import { useAppStore } from "@/hooks/useAppContext"
 import { useAsyncAction } from "@/hooks/useAsyncAction"
 import { t } from "@/i18n"
 import { formatTimestamp } from "@/i18n/formatTimestamp"
-import type { SyncProgress } from "@/services/sync/syncStatus"
+import type { SyncProgress, SyncReport } from "@/services/sync/syncStatus"
 import { createSyncStore } from "@/stores/syncStore"
 import type { ReactElement } from "react"
 import { SyncFailureBanner, needsSignIn } from "./SyncFailureBanner"
 
 /** A smaller transfer ends before its progress could be read. */
 const MIN_PROGRESS_COUNT = 25
+
+/** Failures, skipped files and arrivals each have a message of their own. */
+function isUneventful({ failure, skipReasons, addedTitles, updatedTitles }: SyncReport): boolean {
+  return !failure && skipReasons.length + addedTitles.length + updatedTitles.length === 0
+}
 
 function DetailRow({ label, value }: { label: string; value: string }): ReactElement {
   return (
@@ -42,7 +48,10 @@ function ProgressRow({ phase, completedCount, totalCount }: SyncProgress): React
 export function SyncDetails(): ReactElement {
   const { preferences, engine, isSyncing, progress, failure, waitingCount, lastReport } =
     useAppStore(createSyncStore, (state) => state)
-  const [syncNow, isRequested] = useAsyncAction(async () => engine?.requestSync())
+  const [syncNow, isRequested] = useAsyncAction(async () => {
+    const report = await engine?.requestSync()
+    if (report && isUneventful(report)) showToast(t("sync.upToDate"))
+  })
   const { account, lastSyncAt } = preferences
   const skipReasons = lastReport?.skipReasons ?? []
   const invalidCount = skipReasons.filter((reason) => reason === "invalid").length

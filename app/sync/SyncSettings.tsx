@@ -33,7 +33,13 @@ function SyncControls(): ReactElement {
         onChange={(isOn) => (isOn ? connectDrive() : disconnectDrive())}
       />
       {isConnecting && <LiveText>{t("sync.connecting")}</LiveText>}
-      {preferences.isEnabled && <SyncDetails />}
+      {preferences.isEnabled ? (
+        <SyncDetails />
+      ) : (
+        <Text variant="small" color="textMuted">
+          {t("sync.privacy")}
+        </Text>
+      )}
     </>
   )
 }

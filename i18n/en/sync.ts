@@ -4,8 +4,9 @@ const DRIVE_PROBLEM =
 export const sync = {
   heading: "Sync",
   toggle: "Sync with Google Drive",
-  toggleHelp:
-    "The same recipes on your phone, tablet and computer. Butterdish sees only its own “Recipe Box” folder.",
+  toggleHelp: "The same recipes on your phone, tablet and computer",
+  privacy:
+    "They are kept in a Drive folder named “Recipe Box”. Butterdish cannot see anything else in your Drive.",
   notSetUp:
     "Sync is not set up in this copy of Butterdish. Everything else works, and your recipes are kept on this device.",
   connecting: "Finish signing in, in the Google window.",
@@ -18,6 +19,7 @@ export const sync = {
   changeCount_other: "{{count}} changes",
   syncNow: "Sync now",
   syncing: "Syncing…",
+  upToDate: "Your box is up to date",
   reconnect: "Reconnect",
   progress: {
     category: "Categories: {{completedCount}} of {{totalCount}}",

@@ -49,6 +49,4 @@ export interface SyncServices {
   /** Undefined where the build has no OAuth client id for this platform. */
   driveAccess: DriveAccess | undefined
   deviceEvents: DeviceEvents
-  /** The image ref that `bytes` belong under. */
-  computeImageRef(bytes: Uint8Array): Promise<string>
 }

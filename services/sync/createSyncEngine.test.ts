@@ -58,6 +58,7 @@ it("reports a refused token with the number of waiting changes", async () => {
 })
 
 it("reports a full device", async () => {
+  vi.spyOn(console, "error").mockImplementationOnce(() => {})
   device.services.storage.writeError = new Error("QuotaExceededError")
   await engine.requestSync()
   expect(status).toMatchObject({ failure: "storage-full", isSyncing: false })

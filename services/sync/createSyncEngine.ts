@@ -15,7 +15,7 @@ import type { ImageServices } from "./imageSync"
 import { isWaitingForUpload } from "./planRecordSync"
 import { runSyncPass } from "./runSyncPass"
 import { type StatusAccess, startSyncTriggers } from "./startSyncTriggers"
-import type { SyncPreferences, SyncStatus } from "./syncStatus"
+import type { SyncPreferences, SyncReport, SyncStatus } from "./syncStatus"
 import type { SkippedFileCache } from "./transferQueue"
 
 export interface SyncEngineOptions extends StatusAccess {
@@ -37,8 +37,11 @@ export interface SyncEngine {
   connect(confirmAccountChange: AccountChangeConfirmation): Promise<ConnectResult>
   /** Turns sync off. Revoking would sign out every device, so it only forgets the credentials. */
   disconnect(): Promise<WriteResult>
-  /** Resolves after a pass that started after this call. Passes run one at a time, across tabs too. */
-  requestSync(): Promise<void>
+  /**
+   * Resolves to the report of a pass that starts after this call, or to undefined where sync is off
+   * or storage failed. Passes run one at a time, across tabs too.
+   */
+  requestSync(): Promise<SyncReport | undefined>
   startTriggers(): Unsubscribe
 }
 
@@ -54,7 +57,7 @@ export async function createSyncEngine(options: SyncEngineOptions): Promise<Sync
   const getAccessToken = createTokenProvider(secretStorage, authorizer, services.system.getTime)
   const drive = createDriveClient({ fetch, driveOrigin, getAccessToken })
   const skippedFiles: SkippedFileCache = new Map()
-  let queuedPass: Promise<void> | undefined
+  let queuedPass: Promise<SyncReport | undefined> | undefined
 
   async function executePass(): Promise<Partial<SyncStatus>> {
     const lastReport = await runSyncPass({
@@ -70,19 +73,21 @@ export async function createSyncEngine(options: SyncEngineOptions): Promise<Sync
     return { lastReport, failure: undefined, waitingCount: 0 }
   }
 
-  async function runQueuedPass(): Promise<void> {
+  async function runQueuedPass(): Promise<SyncReport | undefined> {
     queuedPass = undefined
-    if (!getStatus().preferences.isEnabled) return
+    if (!getStatus().preferences.isEnabled) return undefined
     setStatus({ isSyncing: true })
-    const outcome = await executePass().catch((error: unknown) => ({
-      failure: classifyWriteError(error).kind,
-    }))
+    const outcome = await executePass().catch((error: unknown): Partial<SyncStatus> => {
+      console.error(error)
+      return { failure: classifyWriteError(error).kind }
+    })
     // Turning sync off fails the running pass, which is not a failure to report.
     const { isEnabled } = getStatus().preferences
     setStatus({ ...(isEnabled && outcome), isSyncing: false, progress: undefined })
+    return outcome.lastReport
   }
 
-  function requestSync(): Promise<void> {
+  function requestSync(): Promise<SyncReport | undefined> {
     return (queuedPass ??= services.storage.runExclusive("sync", runQueuedPass))
   }
 

@@ -9,7 +9,7 @@ import type { TransferQueue } from "./transferQueue"
 
 const MAX_IMAGE_BYTE_COUNT = 20_000_000
 
-export type ImageServices = Pick<Services, "images" | "computeImageRef">
+export type ImageServices = Pick<Services, "images" | "hashBytes">
 
 /** Transfers the images of one pass. An image's file is named by its ref, and never changes. */
 export interface ImageSync {
@@ -27,7 +27,7 @@ function listRecordImageRefs(record: RecordOf<RecordType>): string[] {
 }
 
 export function createImageSync(
-  { images, computeImageRef }: ImageServices,
+  { images, hashBytes }: ImageServices,
   queue: TransferQueue,
   uploader: Uploader,
   listedFiles: readonly DriveFile[],
@@ -40,8 +40,9 @@ export function createImageSync(
     const upload =
       uploadsByRef.get(imageRef) ??
       queue.runUpload(async () => {
-        // Reading inside the queue keeps only a few images in memory at a time.
-        const bytes = await images.readImageBytes(imageRef)
+        // Reading inside the queue keeps only a few images in memory at a time. An unreadable
+        // image counts as absent, so that it holds back neither its recipe nor the pass.
+        const bytes = await images.readImageBytes(imageRef).catch(() => undefined)
         const result = bytes && (await uploader.uploadImageFile(imageRef, bytes))
         return result && result.kind !== "ok" ? result : { kind: "ok", value: true }
       })
@@ -53,7 +54,7 @@ export function createImageSync(
     const result = await queue.readFile<Uint8Array>(file, {
       maxByteCount: MAX_IMAGE_BYTE_COUNT,
       decodeBytes: async (bytes) =>
-        (await computeImageRef(bytes)) === file.name
+        `${await hashBytes(bytes)}.jpg` === file.name
           ? { kind: "ok", value: bytes }
           : { kind: "invalid" },
     })

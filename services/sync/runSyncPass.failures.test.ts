@@ -96,3 +96,10 @@ it("refuses an image whose content does not match its name", async () => {
   expect((await phone.runSync()).skipReasons).toEqual(["invalid"])
   expect(phone.services.images.files.size).toBe(0)
 })
+
+it("uploads a recipe whose picture cannot be read on the device", async () => {
+  await phone.addRecipe({ title: "Scones" }, { imageRef: await phone.addImage("scones") })
+  phone.services.images.readImageBytes = () => Promise.reject(new Error("NotReadableError"))
+  await syncInOrder(phone, tablet)
+  expect(await tablet.listTitles()).toEqual(["Scones", "Stew"])
+})

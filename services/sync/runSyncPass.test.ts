@@ -103,7 +103,7 @@ describe("changes", () => {
     const id = await phone.addRecipe({}, { sourceType: "sample" })
     await phone.runSync()
     expect(listPaths()).toEqual([])
-    const [{ rev }] = await phone.listRecipes()
+    const [{ rev }] = await phone.loadRecipes()
     await saveEditedRecipe(phone, { id, draft: createDraft(), sourceType: "sample" }, rev)
     await phone.runSync()
     expect(listPaths()).toHaveLength(1)

@@ -2,7 +2,7 @@ import pLimit from "p-limit"
 import type { Drive, DriveFile, DriveResult } from "../contracts/drive"
 import type { SkipReason, SyncFailureKind } from "./syncStatus"
 
-export const MAX_PARALLEL_TRANSFERS = 4
+const MAX_PARALLEL_TRANSFERS = 4
 
 /** After these failures other transfers can still succeed. Any other failure stops the queue. */
 const PARTIAL_FAILURE_KINDS: SyncFailureKind[] = ["drive-full", "not-found", "rejected"]

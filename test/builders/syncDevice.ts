@@ -1,39 +1,28 @@
 import type { Draft } from "@/kitchen/recipe/draft"
-import { getRecipeFromRecord } from "@/kitchen/recipe/getRecipeFromRecord"
 import { hashContent } from "@/kitchen/text/hashContent"
 import type { Drive } from "@/services/contracts/drive"
 import { type RecipeInput, addRecipes } from "@/services/records/draftWrites"
-import { createRecordRepository } from "@/services/records/recordRepository"
 import { patchRecords } from "@/services/records/recordWrites"
 import { type SyncPassOptions, runSyncPass } from "@/services/sync/runSyncPass"
 import { createFakeSystem } from "../fakes/fakeSystem"
-import { createMemoryImageStore } from "../fakes/memoryImageStore"
-import { createMemoryStorage } from "../fakes/memoryStorage"
+import { createWriteContext } from "./writeContext"
 
 export type SyncDevice = ReturnType<typeof createSyncDevice>
 
 /** A device with in-memory storage that runs the real repository and sync pass against `drive`. */
 export function createSyncDevice(name: string, drive: Drive) {
-  const services = {
-    storage: createMemoryStorage(),
-    images: createMemoryImageStore(),
-    system: createFakeSystem(name),
-    computeImageRef: async (bytes: Uint8Array) => `${hashContent(bytes)}.jpg`,
-  }
-  const records = createRecordRepository(services.storage, services.system)
+  const { records, loadRecipes, services: coreServices } = createWriteContext()
+  // Ids must differ between devices.
+  coreServices.system.createId = createFakeSystem(name).createId
+  const services = { ...coreServices, hashBytes: async (bytes: Uint8Array) => hashContent(bytes) }
   const skippedFiles = new Map()
-
-  async function listRecipes() {
-    const { storedRecords } = await records.loadRecords("recipe")
-    return storedRecords.flatMap(({ record }) => getRecipeFromRecord(record) ?? [])
-  }
 
   return {
     name,
     services,
     records,
-    listRecipes,
-    listTitles: async () => (await listRecipes()).map((recipe) => recipe.title).sort(),
+    loadRecipes,
+    listTitles: async () => (await loadRecipes()).map((recipe) => recipe.title).sort(),
     /** Resolves to the new recipe's id. */
     async addRecipe(draft: Partial<Draft>, input: Partial<RecipeInput> = {}) {
       const id = services.system.createId()
@@ -45,9 +34,9 @@ export function createSyncDevice(name: string, drive: Drive) {
     },
     renameRecipe: (id: string, title: string) => patchRecords(records, "recipe", [id], { title }),
     /** Stores `content` as an image, and resolves to its ref. */
-    async addImage(content: string) {
-      const bytes = new TextEncoder().encode(content)
-      const imageRef = await services.computeImageRef(bytes)
+    async addImage(content: string | Uint8Array) {
+      const bytes = typeof content === "string" ? new TextEncoder().encode(content) : content
+      const imageRef = `${hashContent(bytes)}.jpg`
       await services.images.writeImageBytes(imageRef, bytes)
       return imageRef
     },

@@ -22,7 +22,7 @@ async function recordWrite(world: World, device: SimulatedDevice, id: string, se
   const version = listStoredVersions(device, id).find(({ rev }) => !recipeIdsByRev.has(rev))
   recipeIdsByRev.set(version.rev, id)
   for (const rev of seenRevs) replacedRevs.add(rev)
-  const displayed = (await device.listRecipes()).find((recipe) => recipe.id === id)
+  const displayed = (await device.loadRecipes()).find((recipe) => recipe.id === id)
   assert.equal(displayed?.rev, version.deleted ? undefined : version.rev, "hidden edit")
 }
 
@@ -36,7 +36,7 @@ async function addRecipe(world: World, device: SimulatedDevice) {
 }
 
 async function openEditor({ random }: World, device: SimulatedDevice) {
-  device.openedRecipe = random.pickItem(await device.listRecipes())
+  device.openedRecipe = random.pickItem(await device.loadRecipes())
 }
 
 async function saveEdit(world: World, device: SimulatedDevice) {
@@ -51,7 +51,7 @@ async function saveEdit(world: World, device: SimulatedDevice) {
 }
 
 async function deleteRecipe(world: World, device: SimulatedDevice) {
-  const recipe = world.random.pickItem(await device.listRecipes())
+  const recipe = world.random.pickItem(await device.loadRecipes())
   if (!recipe) return
   const heldRevs = listStoredVersions(device, recipe.id).map(({ rev }) => rev)
   await deleteRecords(device.records, "recipe", [recipe.id])
@@ -68,7 +68,7 @@ async function restoreFromTrash(world: World, device: SimulatedDevice) {
 }
 
 async function resolveConflict(world: World, device: SimulatedDevice) {
-  const recipe = (await device.listRecipes()).find((item) => item.earlierVersions.length > 0)
+  const recipe = (await device.loadRecipes()).find((item) => item.earlierVersions.length > 0)
   if (!recipe) return
   const earlierRev = recipe.earlierVersions[0].rev
   if (world.random.nextBoolean(0.5)) {
@@ -81,7 +81,7 @@ async function resolveConflict(world: World, device: SimulatedDevice) {
 }
 
 async function cookRecipe({ random, history }: World, device: SimulatedDevice) {
-  const recipe = random.pickItem(await device.listRecipes())
+  const recipe = random.pickItem(await device.loadRecipes())
   if (!recipe) return
   await markRecipeCooked(device.records, recipe.id)
   const previousTime = history.cookedTimesById.get(recipe.id) ?? 0

@@ -4,7 +4,6 @@ import type { CoreServices } from "../../contracts/core"
 import type { Unsubscribe } from "../../contracts/storage"
 import type { DeviceEvents, DriveAccess, SecretStorage, SyncServices } from "../../contracts/sync"
 import { GOOGLE_ENDPOINTS, type GoogleEndpoints } from "../../drive/oauth"
-import { computeImageRef } from "../../expo/computeImageRef"
 
 const SECRET_KEY = "butterdish-drive-credentials"
 
@@ -58,5 +57,5 @@ export function createSyncServices(core: CoreServices): SyncServices {
   completeSignInRedirect()
   const clientId = GOOGLE_CLIENT_IDS.web
   const driveAccess = clientId ? createDriveAccess(core, clientId, GOOGLE_ENDPOINTS) : undefined
-  return { driveAccess, deviceEvents, computeImageRef }
+  return { driveAccess, deviceEvents }
 }

@@ -5,7 +5,6 @@ import { AppState, Platform } from "react-native"
 import type { CoreServices } from "../../contracts/core"
 import type { DeviceEvents, DriveAccess, SecretStorage, SyncServices } from "../../contracts/sync"
 import { GOOGLE_ENDPOINTS } from "../../drive/oauth"
-import { computeImageRef } from "../../expo/computeImageRef"
 
 const SECRET_KEY = "drive-credentials"
 
@@ -46,5 +45,5 @@ function createDriveAccess({ system }: CoreServices, clientId: string): DriveAcc
 export function createSyncServices(core: CoreServices): SyncServices {
   const clientId = Platform.select(GOOGLE_CLIENT_IDS)
   const driveAccess = clientId ? createDriveAccess(core, clientId) : undefined
-  return { driveAccess, deviceEvents, computeImageRef }
+  return { driveAccess, deviceEvents }
 }

@@ -3,7 +3,7 @@ import { Row } from "@/components/Flex"
 import { Panel } from "@/components/Panel"
 import { TextField } from "@/components/TextField"
 import { t } from "@/i18n"
-import { parsePastedLink } from "@/kitchen/links/findLinks"
+import { parsePastedLink } from "@/kitchen/links/parsePastedLink"
 import { type ReactElement, useState } from "react"
 import { PasteButton } from "./PasteButton"
 

@@ -11,7 +11,7 @@ export const importing = {
   linkLabel: "Link",
   paste: "Paste",
   submit: "Get the recipe",
-  invalidLink: "That doesn't look like a link. A link looks like www.example.com/scones.",
+  invalidLink: "That isn't a link. Links usually start with www or https.",
   missingLink: "Paste a link here first.",
   emptyClipboard: "There was nothing to paste. Copy it again, or paste straight into the box.",
   stages: {
@@ -39,12 +39,12 @@ export const importing = {
     "cross-origin-blocked": {
       heading: "Your browser can't read that page from here",
       message:
-        "Browsers stop one website from reading another. Open the page, copy the recipe's words and paste them here. Or use the Butterdish browser button, which saves a recipe in one click.",
+        "Browsers stop one website from reading another. Open the page and copy the recipe, then come back and paste it. Or use the Butterdish browser button, which saves a recipe in one click.",
     },
     "description-withheld": {
-      heading: "That site won't show us the description",
+      heading: "That site won't hand over the description",
       message:
-        "It shows it only to people who are signed in or watching. Open the video, copy its description and paste it here.",
+        "You can still see it yourself. Open the video and copy its description, then come back and paste it.",
     },
     pasteText: { web: "Paste the recipe", video: "Paste the description" },
     openLink: { web: "Open the page", video: "Open the video" },

@@ -57,23 +57,3 @@ export function findLinks(text: string): string[] {
     .split(WORD_SEPARATOR_PATTERN)
     .flatMap((word) => parseLinkWord(word) || [])
 }
-
-/** Finds the link in the text of a link field, which may be a sentence or contain stray spaces. */
-export function parsePastedLink(text: string): string | undefined {
-  const spacedText = text.trim().replace(/\s+/g, " ")
-  // Phone keyboards add a space after punctuation, and e-mail wraps long links at hyphens.
-  const joinedText = spacedText
-    .replace(/^[^/]*\/ ?\/[^/]*|^[^/]*/, (origin) =>
-      origin.replace(/ ?([.:/]) ?(?=[a-z/]|$)/g, "$1"),
-    )
-    .replace(/(\w-) (?=\w)/g, "$1")
-  const startsWithScheme = /^https?:/i.test(joinedText)
-  if (startsWithScheme && /^\S+\/[\w -]+\.(?:html?|php|aspx?)$/i.test(joinedText)) {
-    return findLinks(joinedText.replaceAll(" ", "%20"))[0]
-  }
-  const isSingleLink = !joinedText.includes(" ") && /^(?:https?:|www\.)/i.test(joinedText)
-  const [preferredText, otherText] = isSingleLink
-    ? [joinedText, spacedText]
-    : [spacedText, joinedText]
-  return findLinks(preferredText)[0] ?? findLinks(otherText)[0]
-}

@@ -1,3 +1,4 @@
+import { resolveWebUrl } from "../reading/page/resolveWebUrl"
 import { isOnDomain } from "./isOnDomain"
 
 export type VideoSite = "youtube" | "tiktok" | "instagram" | "facebook" | "vimeo"
@@ -35,7 +36,7 @@ function findYouTubeId(url: string): string | undefined {
  * use short links that do not show what they lead to, so all of their URLs count.
  */
 export function parseVideoLink(url: string): VideoLink | undefined {
-  const site = findVideoSite(url)
+  const site = resolveWebUrl(url, "") ? findVideoSite(url) : undefined
   if (site !== "youtube") return site && { site, url }
   const videoId = findYouTubeId(url)
   return videoId && YOUTUBE_ID_PATTERN.test(videoId) ? { site, url, videoId } : undefined

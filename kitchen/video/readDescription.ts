@@ -11,7 +11,7 @@ const MIN_INGREDIENT_LINE_COUNT = 3
 /** Removes hashtags, decoration and a channel name after a vertical bar. */
 export function formatVideoTitle(title: string): string {
   const [name] = title.split(/[|｜]/, 1)
-  return formatTitle(tidyLine(name.replace(/#\p{L}\S*/gu, "")))
+  return formatTitle(tidyLine(name.replace(/#\p{L}\S*|\p{Extended_Pictographic}|\ufe0f/gu, " ")))
 }
 
 /** Stricter than `readText`, for text that may only mention a recipe which is written elsewhere. */

@@ -39,7 +39,7 @@ function listLineLinks(line: string, lineAbove: string): CaptionedLink[] {
     if (url) {
       links.push({ url, caption: words.join(" ") })
       words = []
-    } else if (/\p{L}/u.test(word)) {
+    } else if (/[\p{L}%]/u.test(word)) {
       words.push(word)
     }
   }

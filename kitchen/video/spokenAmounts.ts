@@ -10,6 +10,8 @@ const BLANK = "___"
 const MAX_FOLLOWING_TOKEN_COUNT = 8
 const MAX_PRECEDING_TOKEN_COUNT = 15
 const CLAUSE_BOUNDARIES = createWordSet(". , ; ! ? and then to into with plus so but")
+const IDIOMATIC_NUMBERS = createWordSet("a an one half")
+const BLANK_TEMPERATURE_PATTERN = new RegExp(`${BLANK} ?(?:C|F|Celsius|Fahrenheit)\\b`, "g")
 const TIME_UNIT_PATTERN = /^(?:sec|min|h(?=ours?$|rs?$)|day|week)/
 
 /** The words of the foods that each amount was said of, by the amount's key. */
@@ -74,14 +76,21 @@ export function indexSpokenAmounts(captions: string, ingredients: string[]): Spo
   return spokenAmounts
 }
 
+/** True for words that state no quantity: "a bowl", "a second tin", "cut in half", "one by one". */
+function isIdiom(tokens: Token[], { startIndex, endIndex, unit, isDimension }: Amount): boolean {
+  const hasUnit = unit || (isDimension && tokens[endIndex - 1].key !== "second")
+  return !hasUnit && startIndex > 0 && IDIOMATIC_NUMBERS.has(tokens[startIndex].key)
+}
+
 function blankAmounts(line: string, isSpoken: (key: string, amount: Amount) => boolean): string {
   const tokens = tokenize(line)
   return listAmounts(tokens)
-    .filter((amount) => amount.unit || tokens[amount.startIndex].kind === "number")
+    .filter((amount) => !isIdiom(tokens, amount))
     .filter((amount) => !listAmountKeys(tokens, amount).every((key) => isSpoken(key, amount)))
     .reduceRight((text, { startIndex, endIndex }) => {
       return text.slice(0, tokens[startIndex].start) + BLANK + text.slice(tokens[endIndex - 1].end)
     }, line)
+    .replace(BLANK_TEMPERATURE_PATTERN, BLANK)
     .replaceAll(` (${BLANK})`, "")
 }
 

@@ -1,4 +1,5 @@
-import { findLinks, parsePastedLink } from "@/kitchen/links/findLinks"
+import { findLinks } from "@/kitchen/links/findLinks"
+import { parsePastedLink } from "@/kitchen/links/parsePastedLink"
 import { parseVideoLink } from "@/kitchen/links/parseVideoLink"
 import { readText } from "@/kitchen/reading/text/readText"
 import type { Draft } from "@/kitchen/recipe/draft"

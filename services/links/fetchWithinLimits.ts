@@ -59,8 +59,12 @@ export async function fetchWithinLimits(
   const abortRequest = (): void => controller.abort()
   const timer = setTimeout(abortRequest, timeoutMs)
   signal?.addEventListener("abort", abortRequest)
+  // On Android, a read can stay pending after an abort if the connection has dropped.
+  const rejectionOnAbort = new Promise<never>((_resolve, reject) =>
+    controller.signal.addEventListener("abort", reject),
+  )
   try {
-    const response = await fetchUrl(url, {
+    const response = fetchUrl(url, {
       method: request.body === undefined ? "GET" : "POST",
       headers: request.headers,
       body: request.body,
@@ -68,7 +72,10 @@ export async function fetchWithinLimits(
       referrerPolicy: "no-referrer",
       signal: controller.signal,
     })
-    return await readResponse(response, url)
+    return await Promise.race([
+      response.then((value) => readResponse(value, url)),
+      rejectionOnAbort,
+    ])
   } catch {
     if (signal?.aborted) return { kind: "cancelled" }
     return { kind: controller.signal.aborted ? "timeout" : "network-error" }

@@ -2,3 +2,5 @@
 export { createZipWriter } from "@/kitchen/exchange/backup/createZipWriter"
 export { openBackup } from "@/kitchen/exchange/backup/openBackup"
 export { readFiles } from "@/kitchen/exchange/readFiles"
+export { importLink } from "../importing/importLink"
+export { interpretText } from "../importing/interpretText"

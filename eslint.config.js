@@ -34,7 +34,11 @@ module.exports = defineConfig([
       "import/resolver": { typescript: true },
       "import/ignore": ["node_modules"],
     },
-    rules: { "import/no-cycle": ["error", { ignoreExternal: true }] },
+    rules: {
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      // This rule applies only to builds that use the React Compiler.
+      "react-hooks/incompatible-library": "off",
+    },
   },
   {
     files: ["**/*.ts", "**/*.tsx"],

@@ -2,9 +2,9 @@ import { useColumnStyle } from "@/hooks/useColumnStyle"
 import { useLayout } from "@/hooks/useLayout"
 import { useTheme } from "@/theme"
 import { spacing } from "@/theme/metrics"
-import { FlashList } from "@shopify/flash-list"
 import { type ReactElement, useCallback } from "react"
 import { View, type ViewStyle } from "react-native"
+import { VirtualList } from "./VirtualList"
 
 const MIN_CARD_WIDTH = 380
 
@@ -25,28 +25,22 @@ export function CardGrid<Item>(props: CardGridProps<Item>): ReactElement {
   const gridWidth = useLayout().contentWidth - 2 * paddingHorizontal
   const columnCount = Math.max(1, Math.floor(gridWidth / (MIN_CARD_WIDTH * Math.sqrt(textScale))))
   const renderItem = useCallback(
-    ({ item }: { item: Item }) => <View style={$cell}>{renderCard(item)}</View>,
+    (item: Item) => <View style={$cell}>{renderCard(item)}</View>,
     [renderCard],
   )
   return (
-    <FlashList
-      data={items}
-      numColumns={columnCount}
-      keyExtractor={getKey}
+    <VirtualList
+      items={items}
+      columnCount={columnCount}
+      getKey={getKey}
       renderItem={renderItem}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={$header}
-      ListEmptyComponent={<View style={$cell}>{emptyView}</View>}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{
-        paddingHorizontal: paddingHorizontal - spacing.xs,
-        paddingBottom: spacing.xl,
-      }}
+      header={<View style={$header}>{header}</View>}
+      footer={items.length === 0 ? <View style={$cell}>{emptyView}</View> : undefined}
+      paddingHorizontal={paddingHorizontal - spacing.xs}
     />
   )
 }
 
-const $header: ViewStyle = { paddingHorizontal: spacing.xs, paddingVertical: spacing.xxs }
+const $header: ViewStyle = { paddingHorizontal: spacing.xs, paddingBottom: spacing.xxs }
 
 const $cell: ViewStyle = { flexGrow: 1, padding: spacing.xs }

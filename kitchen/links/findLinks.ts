@@ -2,6 +2,7 @@ import { resolveWebUrl } from "../reading/page/resolveWebUrl"
 import { cleanLink } from "./cleanLink"
 
 const MAX_LINK_LENGTH = 4096
+const MAX_TRAILING_PUNCTUATION_COUNT = 12
 const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g
 // "](" divides a Markdown link's text from its target.
 const WORD_SEPARATOR_PATTERN = /[\s<>"“”«»，。、「」\p{Extended_Pictographic}]|\]\(/u
@@ -18,15 +19,16 @@ function countOccurrences(text: string, character: string): number {
 /** Removes the punctuation of the surrounding sentence, but keeps a bracket that the link opened. */
 function trimPunctuation(word: string): string {
   let link = word
-  for (;;) {
+  while (link && word.length - link.length < MAX_TRAILING_PUNCTUATION_COUNT) {
     const lastCharacter = link.slice(-1)
     const openingBracket = OPENING_BRACKETS[lastCharacter]
     const isSurplus = openingBracket
       ? countOccurrences(link, lastCharacter) > countOccurrences(link, openingBracket)
       : TRAILING_PUNCTUATION.includes(lastCharacter)
-    if (!link || !isSurplus) return link
+    if (!isSurplus) break
     link = link.slice(0, -1)
   }
+  return link
 }
 
 /** Tells "example.com" and "bit.ly/x" from "tsp.salt", "1.5" and "well.Then". */

@@ -9,7 +9,8 @@ const GENERIC_WORDS =
   classic click complete cook cooking delicious detail detailed easiest easy ever favorite favourite
   find for found from full get grab here home homemade how htm html i ingredient instruction is link
   list made make making measurement method minute my of or our perfect please print printable quick
-  recipe see simple site step style this to today's ultimate video visit way website written you`)
+  recipe see simple site step style this to today's ultimate video visit way website written you
+  chewy creamy crispy fluffy healthy juicy moist super tasty`)
 
 /** Lists the words of `text` that can name a dish or a food, folded and in the singular. */
 export function listDishWords(text: string): string[] {

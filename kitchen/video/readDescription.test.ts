@@ -4,7 +4,7 @@ import { formatVideoTitle, readDescription } from "./readDescription"
 
 const INGREDIENTS = ["200g flour", "2 eggs", "300ml milk"]
 const CLUTTER =
-  "0:00 Intro\n1:10 2 ways to whisk\n2:30 Frying\n\nPans: https://amzn.to/a\n#pancakes #3ingredients"
+  "CHAPTERS\n0:00 Intro\n1:10 2 ways to whisk\n2:30 Frying\n\nPans: https://amzn.to/a\n#pancakes #3ingredients"
 const VIDEO = {
   title: "PANCAKES | Pat's Kitchen",
   description: `${INGREDIENTS.join("\n")}\n\nWhisk and fry in butter.\n\n${CLUTTER}`,

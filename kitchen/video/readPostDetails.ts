@@ -1,5 +1,7 @@
 import { parseHtml } from "../reading/html/parseHtml"
 import { findMetaContent } from "../reading/page/pageMetadata"
+import { startsWithAmount } from "../reading/text/classifyLine"
+import { splitSectionText } from "../reading/text/splitInlineLists"
 import { isObject, isString } from "../records/guards"
 import { parseJson } from "../text/parseJson"
 import type { VideoDetailsResult } from "./videoDetails"
@@ -10,14 +12,25 @@ const TRUNCATION_PATTERN = /(?:\.{3}|…)$/
 // Instagram's form: `12 likes, 3 comments - name on March 3, 2025: "TEXT".`
 const QUOTED_POST_PATTERN = /^[^"\n]{1,120} on [^"\n]{1,40}: "([^]*?)(?:"\.?)?$/
 
+/** TikTok replaces each line break with a space, so that two spaces end a paragraph. */
+function restoreLineBreaks(text: string): string {
+  return text
+    .split(/ {2,}/)
+    .flatMap((paragraph) => {
+      const isList = /^[*-]/.test(paragraph) || startsWithAmount(paragraph)
+      return isList ? splitSectionText("Ingredients", paragraph) : paragraph
+    })
+    .filter(Boolean)
+    .join("\n")
+}
+
 /** Reads an oEmbed reply. Vimeo's has a description, and TikTok's has the post's text as its title. */
 export function readOEmbedReply(json: string): VideoDetailsResult {
   const reply = parseJson(json)
   if (!isObject(reply) || !isString(reply.title)) return { kind: "description-withheld" }
   const texts = isString(reply.description)
     ? { title: reply.title, description: reply.description }
-    : // TikTok replaces each line break with a space, which leaves doubled spaces.
-      { title: "", description: reply.title.replace(/ {2,}/g, "\n") }
+    : { title: "", description: restoreLineBreaks(reply.title) }
   const thumbnailUrl = isString(reply.thumbnail_url) ? reply.thumbnail_url : undefined
   return { kind: "ok", details: { ...texts, thumbnailUrl } }
 }

@@ -10,7 +10,7 @@ import { listDishWords } from "./dishWords"
 import type { VideoDetails } from "./videoDetails"
 
 const MAX_CANDIDATE_COUNT = 3
-const MIN_NAME_COVERAGE = 0.6
+const MIN_NAME_COVERAGE = 0.75
 const MAX_SUBJECT_LENGTH = 200
 
 const NON_RECIPE_DOMAINS = `a.co amzn.eu amzn.to apple.com bandcamp.com bsky.app buymeacoffee.com
@@ -60,8 +60,8 @@ function canHoldRecipe(url: string): boolean {
   )
 }
 
-/** Leaves out accompaniments, so that "Lamb Curry with Naan" is not about naan. */
-function listMainDishWords(title: string): string[][] {
+/** The dish words of each phrase of `title`, less accompaniments: "Curry with Naan" is not naan. */
+function listDishPhrases(title: string): string[][] {
   return title
     .slice(0, MAX_SUBJECT_LENGTH)
     .split(/[:|()[\]!?]| [-–—] /)
@@ -69,9 +69,9 @@ function listMainDishWords(title: string): string[][] {
     .filter((words) => words.length > 0)
 }
 
-function listSubjectWords({ title, description }: VideoDetails): string[] {
+function listSubjectPhrases({ title, description }: VideoDetails): string[][] {
   const [firstLine] = description.trim().split(/\n|https?:/, 1)
-  return listMainDishWords(title || firstLine).flat()
+  return listDishPhrases(title || firstLine)
 }
 
 /** True for a caption such as "Full recipe:", which names no dish and so means the video's own. */
@@ -94,7 +94,7 @@ function scoreLink({ url, caption }: CaptionedLink, subjectWords: string[]): num
 
 /** Lists the few links in a video's description that are likeliest to hold its recipe, best first. */
 export function rankRecipeLinks(video: VideoDetails): CaptionedLink[] {
-  const subjectWords = listSubjectWords(video)
+  const subjectWords = listSubjectPhrases(video).flat()
   const rankedLinks = splitLines(video.description)
     .flatMap((line, index, lines) => listLineLinks(line, lines[index - 1] ?? ""))
     .filter(({ url }) => canHoldRecipe(url))
@@ -108,6 +108,8 @@ export function rankRecipeLinks(video: VideoDetails): CaptionedLink[] {
 
 /** The last word of a name is its kind of dish, which tells "Lemon Cake" from "Lemon Curd". */
 function isSameDish(nameWords: string[], subjectWords: string[]): boolean {
+  // "Salmon" is not "Salmon Dip".
+  if (nameWords.length === 1) return nameWords[0] === subjectWords.at(-1)
   const nameCoverage = measureCoverage(nameWords, new Set(subjectWords))
   const subjectCoverage = measureCoverage(subjectWords, new Set(nameWords))
   return (
@@ -116,13 +118,19 @@ function isSameDish(nameWords: string[], subjectWords: string[]): boolean {
   )
 }
 
-/** Whether `draft`, read from `link`, is the dish that `video` shows, and not another of its creator's. */
+/** Whether `draft`, read from `link`, is the dish that `video` shows, and not another one. */
 export function isVideoRecipe(draft: Draft, link: CaptionedLink, video: VideoDetails): boolean {
-  const subjectWords = listSubjectWords(video)
-  if (listMainDishWords(draft.title).some((words) => isSameDish(words, subjectWords))) return true
-  if (!isOwnRecipeCaption(link.caption)) return false
+  const subjects = listSubjectPhrases(video)
+  const names = listDishPhrases(draft.title)
+  if (names.some((name) => subjects.some((subject) => isSameDish(name, subject)))) return true
+
+  const captionWords = listDishWords(link.caption)
+  const isCaptionedAsOwn =
+    isOwnRecipeCaption(link.caption) ||
+    subjects.some((subject) => isSameDish(captionWords, subject))
+  if (!isCaptionedAsOwn) return false
   // The creator's caption is trusted, unless the recipe has none of the foods that the video names.
-  const subjectFoods = subjectWords.filter((word) => FOOD_WORDS.has(word))
+  const subjectFoods = subjects.flat().filter((word) => FOOD_WORDS.has(word))
   const recipeWords = new Set(listDishWords([draft.title, ...draft.ingredients].join(" ")))
   return subjectFoods.length === 0 || subjectFoods.some((word) => recipeWords.has(word))
 }

@@ -18,6 +18,7 @@ export interface TextModelRequest {
 export interface TextModel {
   /** The longest `input`, in characters, that leaves room for the instructions and the reply. */
   maxInputLength: number
+  /** Never rejects. */
   getStatus(): Promise<TextModelStatus>
   /** Each request starts with an empty context. Rejects on failure. */
   generateText(request: TextModelRequest, signal: AbortSignal): Promise<string>

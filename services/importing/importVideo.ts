@@ -3,13 +3,13 @@ import type { VideoLink } from "@/kitchen/links/parseVideoLink"
 import type { Draft } from "@/kitchen/recipe/draft"
 import { MAX_RECIPE_TEXT_LENGTH } from "@/kitchen/recipe/limits"
 import { decodeText } from "@/kitchen/text/decodeText"
+import { encodeBase64 } from "@/kitchen/text/encodeBase64"
 import { readCaptions } from "@/kitchen/video/captions"
 import { formatVideoTitle, readDescription } from "@/kitchen/video/readDescription"
 import { isVideoRecipe, rankRecipeLinks } from "@/kitchen/video/recipeLinks"
 import type { VideoDetails } from "@/kitchen/video/videoDetails"
 import { t } from "@/i18n"
 import type { LinkContent } from "../contracts/links"
-import { encodeBase64 } from "../links/linkMessages"
 import { fetchVideoDetails } from "./fetchVideoDetails"
 import {
   EMPTY_DRAFT,
@@ -41,6 +41,7 @@ async function findLinkedRecipe(job: ImportJob, video: Video): Promise<Draft | u
 async function readVideoCaptions(job: ImportJob, video: Video): Promise<Draft | undefined> {
   const { captionsUrl } = video
   if (!captionsUrl || !canFollowLink(captionsUrl, video.url)) return undefined
+  if ((await job.services.textModel.getStatus()).kind === "unavailable") return undefined
   job.reportProgress("captions", CAPTIONS_START_FRACTION)
   const reply = await job.services.links.fetchLink({ url: captionsUrl }, job.signal)
   if (reply.kind !== "ok") return undefined

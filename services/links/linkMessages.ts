@@ -1,6 +1,7 @@
 // The JSON forms of a link request and its reply, for a fetcher that runs in another process.
 import { isObject, isOptional, isString } from "@/kitchen/records/guards"
-import { decode, encode } from "base64-arraybuffer"
+import { encodeBase64 } from "@/kitchen/text/encodeBase64"
+import { decode } from "base64-arraybuffer"
 import type { LinkFailure, LinkReply, LinkRequest } from "../contracts/links"
 
 export type SerializedLinkReply =
@@ -17,10 +18,6 @@ export function isLinkRequest(value: unknown): value is LinkRequest {
     isOptional(value.headers, isHeaderRecord) &&
     isOptional(value.body, isString)
   )
-}
-
-export function encodeBase64(bytes: Uint8Array): string {
-  return encode(new Uint8Array(bytes).buffer)
 }
 
 export function serializeLinkReply(reply: LinkReply): SerializedLinkReply {

@@ -84,7 +84,7 @@ function splitMarkedList(text: string): string[] {
 }
 
 /** Splits the text that follows a section label on the same line. */
-function splitSectionText(label: string, text: string): string[] {
+export function splitSectionText(label: string, text: string): string[] {
   if (parseDetails(text)) return [text]
   if (/^[*-]/.test(text)) return text.split(/ (?=[*-])/)
   const items = splitMarkedList(text)

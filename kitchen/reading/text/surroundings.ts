@@ -19,7 +19,7 @@ const GENERATED_PATTERN = combinePatterns([
 const ASIDE_PATTERN = combinePatterns([
   /^(?:from|subject|author|source|course|cuisine|category|keywords?|difficulty|tags|diet|oven|temperature) ?:/,
   /^(?:tel|phone|mobile|fax|e-?mail|instagram|facebook|twitter|tiktok|pinterest|music) ?:/,
-  /^(?:recipe |written |posted |photos? |photography )?by \S+(?: \S+){0,3}$/,
+  /^(?:recipe |written |posted |photos? |photography |music )?by \S+(?: \S+){0,3}$/,
   /^(?:(?:recipe )?adapted from|recipe (?:from|courtesy)|from the kitchen of) /,
   /^(?:calories|kcal|energy|carbohydrates?|carbs|protein|(?:total |saturated )?fat|fib(?:er|re)|sodium|cholesterol) ?:? ?\d/,
   /^\d+ ?(?:kcal|calories)\b/,

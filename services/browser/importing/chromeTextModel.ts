@@ -24,7 +24,7 @@ export const chromeTextModel: TextModel = {
   maxInputLength: 8000,
   async getStatus() {
     if (typeof LanguageModel === "undefined") return { kind: "unavailable" }
-    const kind = await LanguageModel.availability(MODEL_OPTIONS)
+    const kind = await LanguageModel.availability(MODEL_OPTIONS).catch(() => "unavailable" as const)
     return kind === "available" || kind === "unavailable"
       ? { kind }
       : { kind: "downloadable", downloadModel }

@@ -22,6 +22,8 @@ type ProgressByRecipeId = Record<string, CookingProgress | undefined>
 export interface CookingProgressState {
   progressByRecipeId: ProgressByRecipeId
   load(): Promise<void>
+  /** Does nothing where the recipe is being cooked already. */
+  startCooking(recipeId: string): Promise<void>
   updateProgress(recipeId: string, changes: Partial<CookingProgress>): Promise<void>
   clearProgress(recipeId: string): Promise<void>
 }
@@ -80,6 +82,10 @@ export function createCookingProgressStore(context: AppContext): StoreApi<Cookin
     return {
       progressByRecipeId: {},
       load: async () => applyStored(await storedProgress.load()),
+      async startCooking(recipeId) {
+        if (get().progressByRecipeId[recipeId]?.stepIndex !== undefined) return
+        await get().updateProgress(recipeId, { stepIndex: 0 })
+      },
       updateProgress(recipeId, changes) {
         const current = get().progressByRecipeId[recipeId] ?? INITIAL_PROGRESS
         return writeProgress(recipeId, { ...current, ...changes, updateTime: system.getTime() })

@@ -6,6 +6,7 @@ import {
   addMinute,
   createTimer,
   isCookingTimer,
+  isTimerExpired,
 } from "@/kitchen/cooking/timer"
 import { isArrayOf } from "@/kitchen/records/guards"
 import { createStoredValue } from "@/services/records/storedValue"
@@ -14,7 +15,7 @@ import type { AppContext } from "./appContext"
 import { createNoticeStore } from "./noticeStore"
 
 export interface TimerState {
-  /** In the order in which they expire. */
+  /** In the order in which they were started, so that none moves under a finger. */
   timers: CookingTimer[]
   /** Epoch milliseconds, as of the last change or `refreshTime`. */
   currentTime: number
@@ -31,10 +32,12 @@ function replaceTimer(
   id: string,
   replacement?: CookingTimer,
 ): CookingTimer[] {
-  return timers
-    .filter((timer) => timer.id !== id)
-    .concat(replacement ?? [])
-    .sort((first, second) => first.endTime - second.endTime)
+  if (!timers.some((timer) => timer.id === id)) return timers.concat(replacement ?? [])
+  return timers.flatMap((timer) => (timer.id === id ? (replacement ?? []) : timer))
+}
+
+export function countExpiredTimers({ timers, currentTime }: TimerState): number {
+  return timers.filter((timer) => isTimerExpired(timer, currentTime)).length
 }
 
 export function createTimerStore(context: AppContext): StoreApi<TimerState> {

@@ -1,3 +1,4 @@
+import { createLazyComponent } from "@/components/createLazyComponent"
 import type { RouteTable } from "../navigation/routeTable"
 
 declare global {
@@ -8,4 +9,9 @@ declare global {
   }
 }
 
-export const cookingRoutes: RouteTable = {}
+export const cookingRoutes: RouteTable = {
+  Cook: {
+    path: "cook/:id",
+    component: createLazyComponent(async () => (await import("./CookScreen")).CookScreen),
+  },
+}

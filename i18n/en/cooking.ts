@@ -2,7 +2,6 @@ export const cooking = {
   leave: "Leave",
   leaveLabel: "Leave Cook Mode",
   position: "{{stepNumber}} of {{stepCount}}",
-  step: "Step {{stepNumber}}",
   next: "Next",
   finish: "Finish",
   finished: "{{title}} is done. Enjoy!",
@@ -15,10 +14,8 @@ export const cooking = {
   readAloud: {
     start: "Read aloud",
     stop: "Stop reading",
-    repeat: "Read it again",
   },
   dishes: {
-    heading: "Still cooking",
     switchTo: "Switch to {{title}}",
     resume: "Carry on with {{title}}",
     position: "Step {{stepNumber}} of {{stepCount}}",

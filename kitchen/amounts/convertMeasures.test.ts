@@ -25,6 +25,22 @@ describe("convertLine", () => {
     expect(convertLine(raw, 1, system, 125)).toBe(expected)
   })
 
+  test.each([
+    ["1 pint milk", "470 ml US, 570 ml UK"],
+    ["2 quarts stock", "1.89 l US, 2.27 l UK"],
+    ["1 gallon cider", "3.79 l US, 4.55 l UK"],
+  ])("gives both sizes of %s", (raw, expected) => {
+    expect(convertLine(raw, 1, "metric")).toBe(expected)
+  })
+
+  test.each([
+    ["1 pint (2 cups) milk", "470 ml"],
+    ["1 pint (UK) milk", "570 ml UK"],
+    ["1 pint blueberries (12 oz)", "340 g"],
+  ])("uses the size that %s states", (raw, expected) => {
+    expect(convertLine(raw, 1, "metric")).toBe(expected)
+  })
+
   test.each(["1 (14 oz) can plums", "1 can plums (14 oz)", "14 oz can plums"])(
     "keeps the can size of %s when it is doubled",
     (raw) => {
@@ -42,6 +58,7 @@ describe("convertLine", () => {
     ["1 egg, beaten with 1 tbsp milk", "metric"],
     ["1 brisket, cut into 8 oz pieces", "metric"],
     ["2 quart baking dish", "metric"],
+    ["1 pint cherry tomatoes", "metric"],
     ["Salt", "metric"],
   ])("gives nothing for %s in %s", (raw, system) => {
     expect(convertLine(raw, 1, system)).toBeUndefined()

@@ -26,6 +26,25 @@ const METRIC_PRECISIONS = [
   { minSize: 4, precision: 1 },
 ]
 
+/** Units whose British size is a fifth larger than their US size. */
+const REGIONAL_UNIT_IDS = createWordSet("pint quart gallon")
+const REGIONS = [
+  { name: "US", sizeFactor: 1, markerPattern: /\bU\.?S\b/ },
+  { name: "UK", sizeFactor: 1.20095, markerPattern: /\bU\.?K\b|\b[Ii]mperial\)/ },
+]
+/** A pint of these is a basket, which is a dry measure of a third size. */
+const DRY_PINT_PATTERN = /berries\b|\b(?:tomatoes|mushrooms|sprouts|figs)\b/i
+
+function isRegionalUnit(unit: Unit | undefined): boolean {
+  return REGIONAL_UNIT_IDS.has(unit?.id ?? "")
+}
+
+/** The region that the line `raw` names, or both where it names neither. */
+function listPossibleRegions(raw: string): typeof REGIONS {
+  const namedRegions = REGIONS.filter(({ markerPattern }) => markerPattern.test(raw))
+  return namedRegions.length > 0 ? namedRegions : REGIONS
+}
+
 /** The weights and volumes that describe the line's `primary` amount, that amount included. */
 function listOwnMeasures(tokens: readonly Token[], primary: Amount): Measure[] {
   const measures: Measure[] = []
@@ -83,10 +102,21 @@ function formatConverted({ value, unit, remainder }: FittedQuantity): string {
   return remainder ? text + getRemainderPrefix(remainder) + formatConverted(remainder) : text
 }
 
+/** The "2 x " before the size of one item, or "" for a single item. */
+function formatCountPrefix(primary: Amount, itemSize: Measure, factor: number): string {
+  const counts =
+    itemSize.startIndex === primary.startIndex
+      ? [1]
+      : [primary.value, primary.maxValue ?? primary.value]
+  const countText = [...new Set(counts.map((count) => formatQuantity(count * factor)))].join("-")
+  return countText === "1" ? "" : `${countText} x `
+}
+
 /**
  * The amount of the line `raw`, times `factor`, in `system`: "250 g", or "2 x 400 g" for two cans.
- * Volumes and weights are exchanged only where `gramsPerCup` is given. The result is undefined
- * where the line has no weight or volume, or has one in `system` already.
+ * A pint gives both of its sizes: "470 ml US, 570 ml UK". Volumes and weights are exchanged only
+ * where `gramsPerCup` is given. The result is undefined where the line has no weight or volume, or
+ * has one in `system` already.
  */
 export function convertLine(
   raw: string,
@@ -100,33 +130,34 @@ export function convertLine(
   const amounts = findAmounts(tokens)
   const [primary] = amounts
   const measures = primary ? listOwnMeasures(tokens, primary) : []
-  const [measure] = measures
+  const measure = measures.find(({ unit }) => !isRegionalUnit(unit)) ?? measures[0]
   const unit = measure?.unit
   if (
     !unit ||
     !(measure.value * factor > 0) ||
-    measures.some((other) => other.unit?.isMetric === isToMetric)
+    measures.some((other) => other.unit?.isMetric === isToMetric) ||
+    (isRegionalUnit(unit) && DRY_PINT_PATTERN.test(raw))
   )
     return undefined
 
   const isItemSize =
     isContainerSize(tokens, measure) ||
     !amounts.some(({ startIndex }) => startIndex === measure.startIndex)
-  const ends = [measure.value, measure.maxValue ?? measure.value].map((value) =>
-    formatConverted(
-      isItemSize
-        ? convertValue(value, unit, isToMetric, undefined)
-        : convertValue(value * factor, unit, isToMetric, gramsPerCup),
-    ),
-  )
-  const text = [...new Set(ends)].join(" to ")
-  if (!isItemSize) return text
-  const counts =
-    measure.startIndex === primary.startIndex
-      ? [1]
-      : [primary.value, primary.maxValue ?? primary.value]
-  const countText = [...new Set(counts.map((count) => formatQuantity(count * factor)))].join("-")
-  return countText === "1" ? text : `${countText} x ${text}`
+  const countPrefix = isItemSize ? formatCountPrefix(primary, measure, factor) : ""
+  const formatAmount = (sizeFactor: number): string => {
+    const ends = [measure.value, measure.maxValue ?? measure.value].map((value) =>
+      formatConverted(
+        isItemSize
+          ? convertValue(value * sizeFactor, unit, isToMetric, undefined)
+          : convertValue(value * sizeFactor * factor, unit, isToMetric, gramsPerCup),
+      ),
+    )
+    return countPrefix + [...new Set(ends)].join(" to ")
+  }
+  if (!isRegionalUnit(unit)) return formatAmount(1)
+  return listPossibleRegions(raw)
+    .map(({ name, sizeFactor }) => `${formatAmount(sizeFactor)} ${name}`)
+    .join(", ")
 }
 
 /** Groups temperatures that restate one another, as in "180°C/160°C fan/gas 4". */

@@ -1,4 +1,9 @@
-import { DESCRIBED_NOUNS, DISTINCT_FOOD_PATTERN, MADE_SAUCE_PATTERN } from "./foodWords"
+import {
+  DESCRIBED_NOUNS,
+  DISTINCT_FOOD_PATTERN,
+  MADE_SAUCE_PATTERN,
+  PREPARATION_NOUNS,
+} from "./foodWords"
 import { type IndexedIngredient, type KeywordEntry, RANK } from "./indexIngredients"
 import { listWords } from "./listWords"
 
@@ -7,6 +12,8 @@ export interface Mention {
   candidates: IndexedIngredient[]
   /** Lines that the phrase fits less well, such as "1 egg yolk" for "the eggs". */
   alternatives: IndexedIngredient[]
+  /** The phrase means something else where an earlier step has used the line: "the mustard sauce". */
+  isFirstUseOnly: boolean
 }
 
 interface Match extends KeywordEntry {
@@ -22,11 +29,19 @@ const NON_INGREDIENT_PATTERN = new RegExp(
     "(?:pan|own|its|their|any|the|accumulated|cooking) juices\\b",
     "\\bcream (?=the\\b|together|butter|softened|until)",
     "\\b(?:pasta|cooking|salted|running|simmering|soaking|excess|(?:pot|pan|bowl|plenty) of(?: [a-z]{1,10})?|under(?: [a-z]{1,10})?) water\\b",
+    "\\bexcess (?:oil|flour|fat)\\b",
+    "\\b[a-z]{1,20}[-/][a-z]{1,20} mixture\\b",
+    "\\b(?:to|into|from|of|over) the [a-z]{1,20} and [a-z]{1,20} mixture\\b",
     "\\b(?:water|ice) bath\\b",
     "\\b(?:and seed|(?:adjust|check|correct|for)(?: the)? seasonings?|vegetable (?:spray|brush))\\b",
   ].join("|"),
   "gi",
 )
+
+/** Water for washing or for filling a pot. The words before it are kept. */
+const UTILITY_WATER_PATTERN = /\b((?:wash|rinse|fill)\b[^.,;]{0,40}) water\b/gi
+const MEASURED_WATER_PATTERN =
+  /\b(?:add|pour in|stir in|place the|combine|mix|whisk|remaining|rest of|cups?|tbsp|tablespoons?|teaspoons?|ml)\b[^.]{0,60} water\b/i
 
 /** Extends the keyword at `index` over the neighboring words that its ingredient line has too. */
 function extendMatch(words: readonly string[], index: number, entry: KeywordEntry): Match {
@@ -70,7 +85,9 @@ export function findMentions(
   step: string,
   entriesByKeyword: ReadonlyMap<string, KeywordEntry[]>,
 ): Mention[] {
-  const words = listWords(step.replace(NON_INGREDIENT_PATTERN, " , "))
+  const text = step.replace(NON_INGREDIENT_PATTERN, " , ").replace(UTILITY_WATER_PATTERN, "$1")
+  const words = listWords(text)
+  const measuresWater = MEASURED_WATER_PATTERN.test(text)
   const matchesByWord = words.map((word, index) =>
     (entriesByKeyword.get(word) ?? [])
       .map((entry) => extendMatch(words, index, entry))
@@ -85,8 +102,10 @@ export function findMentions(
     const matches = wordMatches.filter((match) => !describesDish(words, match))
     const candidates = selectByScore(matches, bestScores[index])
     const sourceMatches = matches.filter(({ rank }) => rank === RANK.source)
-    return candidates.length > 0
-      ? { candidates, alternatives: selectByScore(sourceMatches, bestScores[index] - 1) }
-      : []
+    const alternatives = selectByScore(sourceMatches, bestScores[index] - 1)
+    const isFirstUseOnly =
+      (words[index] === "water" && !measuresWater) ||
+      matches.every(({ end }) => PREPARATION_NOUNS.has(words[end]))
+    return candidates.length > 0 ? { candidates, alternatives, isFirstUseOnly } : []
   })
 }

@@ -5,6 +5,13 @@ import { DRY_INGREDIENT_PATTERN, FUNCTION_WORDS } from "./foodWords"
 import { indexIngredients } from "./indexIngredients"
 import { listWords } from "./listWords"
 
+interface ParsedStep {
+  step: SectionLine
+  mentions: Mention[]
+  /** The lines that the step holds back. */
+  exceptedIndexes: ReadonlySet<number>
+}
+
 const HEADING_FILLERS = createWordSet(
   "make making prepare ingredient optional all your remaining other",
 )
@@ -15,8 +22,11 @@ const SECTION_REFERENCE_PATTERN =
   /\bingredients for the ([a-z]{1,20})|\b([a-z]{1,20}) ingredients\b(?! for the)/gi
 const ALL_INGREDIENTS_PATTERN =
   /\ball (?:of )?(?:the )?ingredients\b(?! (?:are|have))|\bingredients,? (?:except|apart)/i
+/** What a step holds back, as in "all the ingredients except the nuts". */
+const EXCEPTION_PATTERN =
+  /\b(?:except|exception of|apart from)\b.{1,80}?(?=[.,;)]| (?:in|into|to|with|until) |$)/i
 const REMAINING_INGREDIENTS_PATTERN =
-  /\b(?:remaining|rest of the|all(?: the)? other) ingredients\b/i
+  /(?<!prepare the )\b(?:remaining|rest of the|all(?: the)? other) ingredients\b/i
 
 function listHeadingWords(heading: string): string[] {
   return listWords(heading).filter(
@@ -88,30 +98,64 @@ function findImpliedLines(
   return unnamedLines.filter(({ index }) => alternativeIndexes.has(index))
 }
 
+/** False where later steps bring in most of `groupLines`, so that "all" meant fewer than these. */
+function isPlausibleGroup(groupLines: SectionLine[], laterSteps: ParsedStep[]): boolean {
+  const laterIndexes = getCandidateIndexes(laterSteps.flatMap(({ mentions }) => mentions))
+  return groupLines.filter(({ index }) => laterIndexes.has(index)).length <= groupLines.length / 2
+}
+
+function getCandidateIndexes(mentions: Mention[]): Set<number> {
+  return new Set(mentions.flatMap(({ candidates }) => candidates.map(({ index }) => index)))
+}
+
+function parseSteps(steps: readonly string[], lines: SectionLine[]): ParsedStep[] {
+  const entriesByKeyword = indexIngredients(lines)
+  return listContentLines(steps).map((step) => {
+    const exception = EXCEPTION_PATTERN.exec(step.text)?.[0] ?? ""
+    return {
+      step,
+      mentions: findMentions(step.text.replace(exception, ""), entriesByKeyword),
+      exceptedIndexes: getCandidateIndexes(findMentions(exception, entriesByKeyword)),
+    }
+  })
+}
+
 /** For each entry of `steps`, the ascending indexes of the `ingredients` lines that it mentions. */
 export function findStepIngredients(
   ingredients: readonly string[],
   steps: readonly string[],
 ): number[][] {
   const lines = listContentLines(ingredients)
-  const entriesByKeyword = indexIngredients(lines)
   const namedIndexes = new Set<number>()
-  const readings = listContentLines(steps).map((step) => {
-    const mentions = findMentions(step.text, entriesByKeyword)
+  const isUnnamed = ({ index }: SectionLine): boolean => !namedIndexes.has(index)
+  const readings = parseSteps(steps, lines).map((parsedStep, position, parsedSteps) => {
+    const { step, exceptedIndexes } = parsedStep
+    const isIncluded = ({ index }: SectionLine): boolean => !exceptedIndexes.has(index)
+    const mentions = parsedStep.mentions.filter(
+      ({ candidates, isFirstUseOnly }) => !isFirstUseOnly || candidates.some(isUnnamed),
+    )
     const mentionedLines = mentions.flatMap((mention) => resolveMention(mention, step))
-    const unusedLines = lines.filter(({ index }) => !namedIndexes.has(index))
     const sectionLines = findReferencedSections(step, lines)
-    const groupLines =
-      sectionLines.length > 0 ? sectionLines : findGroupLines(step, unusedLines, mentionedLines)
-    const namedLines = [...mentionedLines, ...groupLines]
+    const groupLines = findGroupLines(step, lines.filter(isUnnamed), mentionedLines)
+    const usesGroup =
+      sectionLines.length === 0 &&
+      groupLines.length > 0 &&
+      isPlausibleGroup(groupLines, parsedSteps.slice(position + 1))
+    const namedLines = [
+      ...mentionedLines,
+      ...(usesGroup ? groupLines : sectionLines).filter(isIncluded),
+    ]
     for (const { index } of namedLines) namedIndexes.add(index)
-    return { step, mentions, namedLines }
+    return { step, mentions, namedLines, isIncluded }
   })
-  const unnamedLines = lines.filter(({ index }) => !namedIndexes.has(index))
+  const unnamedLines = lines.filter(isUnnamed)
 
   const indexesByStep = steps.map((): number[] => [])
-  for (const { step, mentions, namedLines } of readings) {
-    const stepLines = [...namedLines, ...findImpliedLines(step, mentions, unnamedLines)]
+  for (const { step, mentions, namedLines, isIncluded } of readings) {
+    const stepLines = [
+      ...namedLines,
+      ...findImpliedLines(step, mentions, unnamedLines).filter(isIncluded),
+    ]
     indexesByStep[step.index] = [...new Set(stepLines.map(({ index }) => index))].sort(
       (first, second) => first - second,
     )

@@ -43,6 +43,12 @@ export const DESCRIBED_NOUNS =
   createWordSet(`mixture batter cake frosting glaze filling layer dip risotto soup stew pie muffin smoothie
   masher peeler grater cooker cutter thermometer mallet tenderizer grinder`)
 
+/** A food that has been used already, before one of these, names what it became: "chicken salad". */
+export const PREPARATION_NOUNS =
+  createWordSet(`sauce mix salad syrup dressing marinade topping crust
+  dough sponge biscuit cookie brownie loaf tart bite burger patty sandwich curry gravy icing custard
+  puree paste liquid pudding yogurt grease fat dripping glazed`)
+
 /** Sauces that a recipe makes from the food that they are named after. */
 export const MADE_SAUCE_PATTERN =
   /^(?:meat|tomato|cheese|cream|butter|chocolate|lemon|garlic|mushroom|yogurt|wine) (?:sauce|stock)$/
@@ -67,6 +73,8 @@ export const SYNONYMS = new Map(
     veggie: "vegetable",
     bbq: "barbecue",
     parm: "parmesan",
+    preserve: "jam",
+    jelly: "jam",
   }),
 )
 
@@ -91,13 +99,12 @@ export const FOOD_GROUPS = Object.entries({
   fish: "salmon cod haddock halibut tilapia trout bass snapper mackerel tuna sole hake swordfish monkfish catfish pollock flounder",
   nut: "almond walnut pecan hazelnut cashew pistachio peanut macadamia",
   berry: "strawberry blueberry raspberry blackberry cranberry",
-  herb: "parsley basil thyme rosemary oregano dill mint sage tarragon chive",
+  herb: "parsley basil thyme rosemary oregano dill mint sage tarragon chive fresh_coriander",
   spice: SPICES,
   seasoning: SPICES,
-  vegetable: `carrot celery broccoli cauliflower zucchini eggplant parsnip leek radish cucumber
-    asparagus bell_capsicum green_bean`,
   steak: "sirloin ribeye",
   dressing: "vinaigrette",
+  sauce: "marinara pasta_sauce spaghetti_sauce marinara_sauce pizza_sauce enchilada_sauce",
   sweetener: "syrup honey sugar stevia",
   bread: "baguette ciabatta sourdough brioche",
 }).map(([groupWord, members]) => ({ groupWord, members: createWordSet(members) }))

@@ -1,45 +1,53 @@
 import type { LocalNotification, LocalNotifications } from "../../contracts/cooking"
 import type { SystemServices } from "../../contracts/system"
 
-/** Phone browsers show notifications only through a service worker. */
-async function findRegistration(): Promise<ServiceWorkerRegistration | undefined> {
-  if (window.Notification?.permission !== "granted") return undefined
-  return navigator.serviceWorker?.getRegistration()
-}
-
-async function showNotification({ id, title, body }: LocalNotification): Promise<void> {
-  if (document.visibilityState === "visible") return
-  const registration = await findRegistration()
-  await registration?.showNotification(title, { body, tag: id, requireInteraction: true })
+/** The notification closes when `signal` aborts. */
+async function showNotification(
+  { id, title, body }: LocalNotification,
+  signal: AbortSignal,
+): Promise<void> {
+  if (document.visibilityState === "visible" || Notification.permission !== "granted") return
+  const options = { body, tag: id, requireInteraction: true }
+  try {
+    const notification = new Notification(title, options)
+    notification.addEventListener("click", () => window.focus())
+    signal.addEventListener("abort", () => notification.close())
+  } catch {
+    // Phone browsers throw from the constructor, and notify only through a service worker.
+    const registration = await navigator.serviceWorker.ready
+    await registration.showNotification(title, options)
+  }
 }
 
 /** Without a push service, a browser can notify only while the app's tab is open. */
 export function createBrowserNotifications(system: SystemServices): LocalNotifications {
-  const timeoutsById = new Map<string, number>()
+  const controllersById = new Map<string, AbortController>()
 
-  async function cancel(id: string): Promise<void> {
-    window.clearTimeout(timeoutsById.get(id))
-    timeoutsById.delete(id)
-    const registration = await findRegistration()
-    const delivered = await registration?.getNotifications({ tag: id })
-    delivered?.forEach((notification) => notification.close())
+  function cancelNotification(id: string): void {
+    controllersById.get(id)?.abort()
+    controllersById.delete(id)
+  }
+
+  function scheduleNotification(notification: LocalNotification): void {
+    cancelNotification(notification.id)
+    const controller = new AbortController()
+    controllersById.set(notification.id, controller)
+    const timeout = setTimeout(
+      () => showNotification(notification, controller.signal).catch(console.error),
+      notification.time - system.getTime(),
+    )
+    controller.signal.addEventListener("abort", () => clearTimeout(timeout))
+    if (Notification.permission === "default" && navigator.userActivation?.isActive) {
+      void Notification.requestPermission()
+    }
   }
 
   return {
-    cancel,
     async schedule(notification) {
-      const cancellation = cancel(notification.id)
-      const timeout = window.setTimeout(
-        () => showNotification(notification).catch(console.error),
-        notification.time - system.getTime(),
-      )
-      timeoutsById.set(notification.id, timeout)
-      if (window.Notification?.permission === "default" && navigator.userActivation?.isActive) {
-        await Notification.requestPermission()
-      }
-      await cancellation
+      if ("Notification" in window) scheduleNotification(notification)
       // A hidden tab still plays the alarm, so a refusal does not silence the timer.
       return { kind: "ok" }
     },
+    cancel: async (id) => cancelNotification(id),
   }
 }

@@ -62,8 +62,12 @@ export function PrintPreview(props: PrintPreviewProps): ReactElement {
     <Column gap="sm">
       <ScreenTitle title={t("sharing.print.title")} />
       <Panel gap="xxs">
-        {extraControl}
-        {extraControl && <Separator />}
+        {extraControl && (
+          <Column gap="md">
+            {extraControl}
+            <Separator />
+          </Column>
+        )}
         <SwitchRow
           label={t("sharing.print.pictures")}
           value={includesPictures}

@@ -39,13 +39,14 @@ export function ShareChooserScreen(): ReactElement {
   const submitLabel = t("sharing.share.submit", { count: recipes.length })
   // During a search the options follow the results, which must fit above the keyboard.
   const optionsPanel = (
-    <Panel gap="xxxs">
+    <Panel gap="xxs">
       <ShareOptionSwitches recipes={recipes} options={options} onChange={setOptions} />
     </Panel>
   )
   const header = (
     <Column gap="sm">
       <ScreenTitle title={title} />
+      {query === "" && optionsPanel}
       <TextField
         hidesLabel
         surface="page"
@@ -58,7 +59,6 @@ export function ShareChooserScreen(): ReactElement {
         enterKeyHint="search"
         autoCorrect={false}
       />
-      {query === "" && optionsPanel}
       <Row wraps gap="xxs" style={$countRow}>
         <LiveText color="textMuted">
           {t("common.recipeCount", { count: matchingRecipes.length })}

@@ -29,10 +29,7 @@ export function ShareOptionSwitches(props: ShareOptionSwitchesProps): ReactEleme
         onChange={(includesPages) => onChange({ ...options, includesPages })}
       />
       {incompleteCount > 0 && (
-        <Banner
-          tone="warning"
-          message={t("sharing.share.pictureOnly", { count: incompleteCount })}
-        />
+        <Banner tone="warning" message={t("sharing.share.imageOnly", { count: incompleteCount })} />
       )}
       <Separator />
       <SwitchRow

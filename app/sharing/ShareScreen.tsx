@@ -41,6 +41,7 @@ function ShareRecipeScreen({ id }: { id: string }): ReactElement {
             {recipe.title}
           </Text>
         </Row>
+        <Separator />
         <ShareOptionSwitches recipes={recipes} options={options} onChange={setOptions} />
       </Panel>
       <Panel gap="sm">

@@ -55,7 +55,7 @@ export function createPreviewStyles(fontSize: number): PreviewStyles {
       textAlign: "right",
       flexShrink: 0,
     },
-    amount: { ...body, fontWeight: "bold" },
+    amount: { ...body, fontSize: fontSize + 2, fontWeight: "bold" },
     leader: {
       flexGrow: 1,
       marginBottom: fontSize / 3,

@@ -5,17 +5,16 @@ export const sharing = {
     chooserTitle: "Share recipes",
     includePages: "Include scanned pages",
     includeNotes: "Include my notes",
-    pictureOnly_one:
-      "One recipe is only a scanned page. Without it, your friend gets just the title.",
-    pictureOnly_other:
-      "{{count}} recipes are only scanned pages. Without those, your friend gets just the titles.",
-    document: "Send pages anyone can read",
+    imageOnly_one: "One recipe is only a scanned page. Without it, your friend gets no steps.",
+    imageOnly_other:
+      "{{count}} recipes are only scanned pages. Without those, your friend gets no steps.",
+    document: "Send readable pages",
     documentHelp: {
-      pdf: "One PDF, for a friend without Butterdish.",
-      html: "One file that opens in any web browser.",
+      pdf: "For anyone. One PDF that opens without the app.",
+      html: "For anyone. One file that opens without the app.",
     },
-    bundle: "Send to a friend with Butterdish",
-    bundleHelp: "They add it to their own box with one tap.",
+    bundle: "Send a Butterdish file",
+    bundleHelp: "For a friend with the app. One tap adds it to their box.",
     text: "Send as a message",
     textHelp: "Just the words, with no pictures.",
     fileTitle_one: "{{title}} and 1 more recipe",

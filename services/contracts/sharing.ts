@@ -14,6 +14,8 @@ export type PrintResult = { kind: "ok" } | { kind: "cancelled" } | { kind: "fail
 export interface Printer {
   /** The longest `html`, in characters, that the platform can be trusted to render. */
   maxHtmlLength: number
+  /** True where images count towards `maxHtmlLength`. */
+  inlinesImages: boolean
   /** Converts a URI of the image store to one that a printed document can load. */
   getPrintableUri(imageUri: string): Promise<string>
   /** Opens the system print dialog for a complete HTML document. */

@@ -16,7 +16,7 @@ async function printCookbook(
   const printHtml = vi.fn(async () => ({ kind: "ok" }))
   const services = {
     images: createMemoryImageStore(new Map([["photo.jpg", new Uint8Array(1)]])),
-    printer: { maxHtmlLength, getPrintableUri: async (uri) => uri, printHtml },
+    printer: { maxHtmlLength, inlinesImages: true, getPrintableUri: async (uri) => uri, printHtml },
   }
   const cookbook = buildCookbookDocument({ title: "Book", categories: [], ...contents }, OPTIONS)
   const { kind } = await printDocument(services, cookbook, reportProgress)

@@ -5,7 +5,7 @@ import type { Services } from "../contracts"
 import type { ImageHandle } from "../contracts/images"
 import { type OutputFailure, type PrintResult, classifyOutputError } from "../contracts/sharing"
 
-/** A longer document prints its photos from thumbnails, so that a phone can hold hundreds. */
+/** A longer document inlines its photos as thumbnails, so that hundreds fit. */
 const MAX_FULL_PHOTO_PAGE_COUNT = 25
 
 export async function printDocument(
@@ -13,7 +13,8 @@ export async function printDocument(
   pageDocument: PageDocument,
   reportProgress: ReportProgress,
 ): Promise<PrintResult | OutputFailure> {
-  const usesThumbnails = pageDocument.pageBuilders.length > MAX_FULL_PHOTO_PAGE_COUNT
+  const usesThumbnails =
+    printer.inlinesImages && pageDocument.pageBuilders.length > MAX_FULL_PHOTO_PAGE_COUNT
   const handles: ImageHandle[] = []
   const loadImageUri: LoadImageUri = async ({ kind, imageRef }) => {
     const size = kind === "photo" && usesThumbnails ? "thumbnail" : "full"

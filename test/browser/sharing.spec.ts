@@ -25,7 +25,7 @@ function getSwitch(page: Page, name: string) {
 
 test("shared pages display their scanned page with no network", async ({ page, context }) => {
   await openWithScannedRecipes(page, { route: "share/recipe-1" })
-  const file = await downloadFrom(getButton(page, /Send pages anyone can read/))
+  const file = await downloadFrom(getButton(page, /Send readable pages/))
   expect(file.name).toBe("Lemon Loaf.html")
 
   await context.setOffline(true)
@@ -37,7 +37,7 @@ test("shared pages display their scanned page with no network", async ({ page, c
 
 test("notes are sent only after their switch is turned on", async ({ page }) => {
   await openWithScannedRecipes(page, { route: "share/recipe-1" })
-  const sendButton = getButton(page, /Send to a friend with Butterdish/)
+  const sendButton = getButton(page, /Send a Butterdish file/)
   expect(readFileSync((await downloadFrom(sendButton)).path, "utf8")).not.toContain("Edna")
 
   await getSwitch(page, "Include my notes").click()
@@ -59,7 +59,7 @@ test("a file type that Web Share refuses is downloaded", async ({ page }) => {
     navigator.share = () => Promise.reject(new DOMException("Denied", "NotAllowedError"))
   })
   await openApp(page, { recipes: [createRecipeFields()], route: "share/recipe-1" })
-  const file = await downloadFrom(getButton(page, /Send to a friend with Butterdish/))
+  const file = await downloadFrom(getButton(page, /Send a Butterdish file/))
   expect(file.name).toBe("Lemon Loaf.butterdish")
 })
 
@@ -72,7 +72,7 @@ test("Web Share waits for a new tap once the user activation has expired", async
     navigator.share = (data) => window.recordShare(data.files[0].name)
   })
   await openApp(page, { recipes: [createRecipeFields()], route: "share/recipe-1" })
-  await getButton(page, /Send pages anyone can read/).click()
+  await getButton(page, /Send readable pages/).click()
   await getButton(page, "Send it").click()
   await expect.poll(() => sharedNames).toEqual(["Lemon Loaf.html"])
 })
@@ -83,7 +83,7 @@ test("a recipe stays ticked while a search hides it", async ({ page }) => {
   await page.getByRole("searchbox").fill("plum")
   await getButton(page, "Tick all").click()
   await getButton(page, "Share 2 recipes").click()
-  const file = await downloadFrom(getButton(page, "Send to a friend with Butterdish"))
+  const file = await downloadFrom(getButton(page, "Send a Butterdish file"))
   const { recipes } = JSON.parse(readFileSync(file.path, "utf8"))
   expect(recipes.map(({ title }) => title)).toEqual(["Plum Jam", "Scones"])
 })

@@ -6,9 +6,10 @@ const MAX_HTML_LENGTH = 200_000_000
 function loadHiddenFrame(html: string): Promise<HTMLIFrameElement> {
   return new Promise((resolve) => {
     const frame = document.createElement("iframe")
-    frame.name = "print"
     frame.setAttribute("sandbox", "allow-same-origin allow-modals")
-    frame.style.cssText = "position: fixed; width: 0; height: 0; border: 0; visibility: hidden"
+    // At a width of zero each character would wrap, which makes a long document slow to lay out.
+    frame.style.cssText =
+      "position: fixed; right: 0; width: 8in; height: 0; border: 0; visibility: hidden"
     frame.onload = () => resolve(frame)
     frame.srcdoc = html
     document.body.append(frame)
@@ -20,6 +21,7 @@ export function createBrowserPrinter(): Printer {
   let frame: HTMLIFrameElement | undefined
   return {
     maxHtmlLength: MAX_HTML_LENGTH,
+    inlinesImages: false,
     getPrintableUri: async (imageUri) => imageUri,
     async printHtml(html) {
       frame?.remove()

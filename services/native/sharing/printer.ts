@@ -26,6 +26,7 @@ export async function renderPdf(html: string): Promise<File> {
 export const printer: Printer = {
   maxHtmlLength: MAX_HTML_LENGTH,
   // The web view that renders the document cannot read the app's files.
+  inlinesImages: true,
   getPrintableUri: async (imageUri) => formatJpegDataUri(await new File(imageUri).base64()),
   async printHtml(html) {
     try {

@@ -32,9 +32,10 @@ async function writeChunks(file: File, writeContent: OutgoingFile["writeContent"
   const handle = file.open(FileMode.WriteOnly)
   const encoder = new TextEncoder()
   try {
-    await writeContent(async (chunk) =>
-      handle.writeBytes(typeof chunk === "string" ? encoder.encode(chunk) : chunk),
-    )
+    await writeContent(async (chunk) => {
+      if (chunk.length === 0) return
+      handle.writeBytes(typeof chunk === "string" ? encoder.encode(chunk) : chunk)
+    })
   } finally {
     handle.close()
   }

@@ -34,7 +34,12 @@ export function useProgressTask(): ProgressTask {
         if (signal.aborted) throw new CancelledError()
       }
 
-      return task(reportProgress).finally(() => setProgress(undefined))
+      // Covers a task that waits on the platform, such as for a PDF, and reports nothing meanwhile.
+      const timer = setTimeout(() => setProgress((current) => current ?? 0), PROGRESS_INTERVAL_MS)
+      return task(reportProgress).finally(() => {
+        clearTimeout(timer)
+        setProgress(undefined)
+      })
     },
   }
 }

@@ -1,6 +1,7 @@
 import { Button } from "@/components/Button"
 import { Column } from "@/components/Flex"
 import { Panel, Separator } from "@/components/Panel"
+import { ReadingColumnList } from "@/components/ReadingColumnList"
 import { Screen } from "@/components/Screen"
 import { ScreenTitle } from "@/components/ScreenTitle"
 import { SwitchRow } from "@/components/SwitchRow"
@@ -17,7 +18,6 @@ import { type RecipePageOptions, isImageOnly } from "@/services/sharing/buildRec
 import { printDocument } from "@/services/sharing/printDocument"
 import { type ReactElement, type ReactNode, useState } from "react"
 import { PagePreview } from "./PagePreview"
-import { ReadingColumnList } from "./ReadingColumnList"
 
 interface PrintPreviewProps {
   submitLabel: string
@@ -88,11 +88,10 @@ export function PrintPreview(props: PrintPreviewProps): ReactElement {
       footer={<PrintButton label={submitLabel} pageDocument={{ ...pageDocument, isLargePrint }} />}
     >
       <ReadingColumnList
-        data={pageDocument.pageBuilders}
-        ListHeaderComponent={header}
-        renderItem={({ item: buildPage }) => (
-          <PagePreview page={buildPage()} isLargePrint={isLargePrint} />
-        )}
+        items={pageDocument.pageBuilders}
+        getKey={(_, index) => `${index}`}
+        header={header}
+        renderItem={(buildPage) => <PagePreview page={buildPage()} isLargePrint={isLargePrint} />}
       />
     </Screen>
   )

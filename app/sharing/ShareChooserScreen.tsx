@@ -4,6 +4,7 @@ import { ChoiceSheet } from "@/components/ChoiceSheet"
 import { Column, Row } from "@/components/Flex"
 import { LiveText } from "@/components/LiveText"
 import { Panel, Separator } from "@/components/Panel"
+import { ReadingColumnList } from "@/components/ReadingColumnList"
 import { Screen } from "@/components/Screen"
 import { ScreenTitle } from "@/components/ScreenTitle"
 import { TaskProgress } from "@/components/TaskProgress"
@@ -13,11 +14,9 @@ import { useCategories } from "@/hooks/useLibrary"
 import { useProgressTask } from "@/hooks/useProgressTask"
 import { t } from "@/i18n"
 import { MAX_QUERY_LENGTH } from "@/kitchen/search/searchRecipes"
-import { spacing } from "@/theme/metrics"
 import { type ReactElement, useState } from "react"
 import { Keyboard, type ViewStyle } from "react-native"
 import { EmptyLibraryScreen } from "./EmptyLibraryScreen"
-import { ReadingColumnList } from "./ReadingColumnList"
 import { DEFAULT_SHARE_OPTIONS, ShareOptionSwitches } from "./ShareOptionSwitches"
 import { useRecipeSelection } from "./useRecipeSelection"
 import { useShareMethods } from "./useShareMethods"
@@ -61,7 +60,9 @@ export function ShareChooserScreen(): ReactElement {
       />
       <Row wraps gap="xxs" style={$countRow}>
         <LiveText color="textMuted">
-          {t("common.recipeCount", { count: matchingRecipes.length })}
+          {matchingRecipes.length > 0
+            ? t("common.recipeCount", { count: matchingRecipes.length })
+            : t("sharing.share.noMatches")}
         </LiveText>
         {matchingRecipes.length > 0 && (
           <Button
@@ -93,20 +94,20 @@ export function ShareChooserScreen(): ReactElement {
   return (
     <Screen scrolls={false} footer={footer}>
       <ReadingColumnList
-        data={matchingRecipes}
-        keyExtractor={(recipe) => recipe.id}
-        ListHeaderComponent={header}
-        ListFooterComponent={query === "" ? null : optionsPanel}
-        ListFooterComponentStyle={$listFooter}
-        ListEmptyComponent={<Text>{t("sharing.share.noMatches")}</Text>}
-        ItemSeparatorComponent={Separator}
-        renderItem={({ item }) => (
-          <CheckboxRow
-            isChecked={isSelected(item)}
-            onChange={(isChecked) => setSelected([item], isChecked)}
-          >
-            <Text>{item.title}</Text>
-          </CheckboxRow>
+        items={matchingRecipes}
+        getKey={(recipe) => recipe.id}
+        header={header}
+        footer={query === "" ? undefined : optionsPanel}
+        renderItem={(recipe) => (
+          <>
+            <Separator />
+            <CheckboxRow
+              isChecked={isSelected(recipe)}
+              onChange={(isChecked) => setSelected([recipe], isChecked)}
+            >
+              <Text>{recipe.title}</Text>
+            </CheckboxRow>
+          </>
         )}
       />
       {isChoosingMethod && (
@@ -121,5 +122,3 @@ export function ShareChooserScreen(): ReactElement {
 }
 
 const $countRow: ViewStyle = { justifyContent: "space-between" }
-
-const $listFooter: ViewStyle = { paddingTop: spacing.md }

@@ -8,6 +8,7 @@ import { t } from "@/i18n"
 import type { ShareSelection } from "@/kitchen/exchange/bundle/writeBundle"
 import type { FileShareResult } from "@/services/contracts/sharing"
 import { buildMessageText, shareBundle, shareReadablePages } from "@/services/sharing/shareRecipes"
+import { useEffect } from "react"
 
 /** The three ways to send `selection`. Only one runs at a time. */
 export function useShareMethods(
@@ -18,6 +19,18 @@ export function useShareMethods(
   const shareText = useShareText()
   const { showNotice, dismissNotice } = useNotices()
   const key = SHARE_NOTICE_KEY
+
+  // A file that waits behind "Send it" must not be sent after what it should hold has changed.
+  useEffect(
+    () => () => dismissNotice(key),
+    [
+      dismissNotice,
+      key,
+      selection.includesNotes,
+      selection.includesPages,
+      selection.recipes.length,
+    ],
+  )
 
   function reportResult(result: FileShareResult): void {
     switch (result.kind) {

@@ -2,6 +2,7 @@ import { Banner } from "@/components/Banner"
 import { Button } from "@/components/Button"
 import { Column, Row } from "@/components/Flex"
 import { LiveText } from "@/components/LiveText"
+import { ReadingColumnList } from "@/components/ReadingColumnList"
 import { Screen } from "@/components/Screen"
 import { ScreenTitle } from "@/components/ScreenTitle"
 import { Text } from "@/components/Text"
@@ -13,7 +14,6 @@ import type { SkippedItem } from "@/kitchen/exchange/parsedRecipe"
 import type { ImportCandidate } from "@/services/transfer/planImport"
 import { type ReactElement, useState } from "react"
 import type { ViewStyle } from "react-native"
-import { ReadingColumnList } from "../sharing/ReadingColumnList"
 import { CandidateRow } from "./CandidateRow"
 import { SkippedBanner, SkippedRow } from "./SkippedItems"
 import { useImportSelection } from "./useImportSelection"
@@ -102,11 +102,10 @@ export function CandidateListScreen({
   return (
     <Screen scrolls={false} footer={footer}>
       <ReadingColumnList
-        data={showsSkipped ? [...skipped, ...rows] : rows}
-        keyExtractor={(row, index) => ("id" in row ? row.id : `skipped-${index}`)}
-        getItemType={(row) => ("id" in row ? "candidate" : "skipped")}
-        ListHeaderComponent={header}
-        renderItem={({ item }) =>
+        items={showsSkipped ? [...skipped, ...rows] : rows}
+        getKey={(row, index) => ("id" in row ? row.id : `skipped-${index}`)}
+        header={header}
+        renderItem={(item) =>
           "id" in item ? (
             <CandidateRow candidate={item} onChange={setSelected} />
           ) : (

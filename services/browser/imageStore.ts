@@ -13,6 +13,11 @@ import { encodeJpeg } from "./encodeJpeg"
 
 const DATABASE_NAME = "butterdish-images"
 
+export interface BrowserImageStore extends ImageStore {
+  /** A reference to the stored file, which takes no memory. */
+  readBlob(imageRef: string, size: ImageSize): Promise<Blob | undefined>
+}
+
 function createBlob(bytes: Uint8Array, type?: string): Blob {
   return new Blob([bytes as Uint8Array<ArrayBuffer>], { type })
 }
@@ -21,7 +26,7 @@ async function readInput(input: ImageInput): Promise<Blob> {
   return "bytes" in input ? createBlob(input.bytes) : (await fetch(input.uri)).blob()
 }
 
-export function createBrowserImageStore(): ImageStore {
+export function createBrowserImageStore(): BrowserImageStore {
   const connection = openDB<Record<ImageSize, { key: string; value: Blob }>>(DATABASE_NAME, 1, {
     upgrade(database) {
       database.createObjectStore("full")
@@ -52,6 +57,7 @@ export function createBrowserImageStore(): ImageStore {
   }
 
   return {
+    readBlob,
     async importImage(input, rotation) {
       const encoded = await readInput(input)
         .then((source) => encodeJpeg(source, MAX_IMAGE_DIMENSION, rotation))

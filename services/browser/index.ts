@@ -13,13 +13,13 @@ import { createBrowserImageStore } from "./imageStore"
 import { createBrowserStorage } from "./storage"
 
 export function createBrowserServices(): Services {
-  const core: CoreServices = {
+  const core = {
     storage: createBrowserStorage(),
     images: createBrowserImageStore(),
     system,
     imagePicker,
     clipboard,
-  }
+  } satisfies CoreServices
   return {
     ...core,
     ...createCookingServices(core),

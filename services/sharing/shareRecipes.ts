@@ -6,8 +6,8 @@ import type { PageDocument } from "@/kitchen/pages/pageModel"
 import { renderPageText } from "@/kitchen/pages/renderPageText"
 import { type LoadImageUri, writeDocumentHtml } from "@/kitchen/pages/writeDocumentHtml"
 import { buildFileName } from "@/kitchen/text/buildFileName"
+import { encodeBase64 } from "@/kitchen/text/encodeBase64"
 import { type ReportProgress, limitOutput } from "@/kitchen/text/writeChunk"
-import { encode } from "base64-arraybuffer"
 import type { Services } from "../contracts"
 import type { ImageStore } from "../contracts/images"
 import type { FileShareResult } from "../contracts/sharing"
@@ -20,7 +20,7 @@ type ShareServices = Pick<Services, "images" | "sharing" | "system">
 
 async function readImageBase64(images: ImageStore, imageRef: string): Promise<string | undefined> {
   const bytes = await images.readImageBytes(imageRef)
-  return bytes && encode(new Uint8Array(bytes).buffer)
+  return bytes && encodeBase64(bytes)
 }
 
 function buildSharedDocument(selection: ShareSelection): PageDocument {

@@ -1,14 +1,20 @@
 import { buildFileName } from "@/kitchen/text/buildFileName"
-import type { CoreServices } from "../../contracts/core"
+import type { Clipboard } from "../../contracts/device"
 import {
   type FileShareResult,
   type OutgoingFile,
   type Sharing,
   classifyOutputError,
 } from "../../contracts/sharing"
+import type { BrowserImageStore } from "../imageStore"
 import { writeOutgoingFile } from "./writeOutgoingFile"
 
 const DOWNLOAD_URL_LIFETIME_MS = 10 * 60_000
+
+export interface SharingDependencies {
+  clipboard: Clipboard
+  images: BrowserImageStore
+}
 
 /** Resolves to undefined where the browser has no Web Share or refuses `data`. */
 async function tryWebShare(data: ShareData): Promise<{ kind: "shared" | "cancelled" } | undefined> {
@@ -44,7 +50,7 @@ async function shareWrittenFile(file: File): Promise<FileShareResult> {
   return shareOrDownload(file)
 }
 
-export function createBrowserSharing({ clipboard, images }: CoreServices): Sharing {
+export function createBrowserSharing({ clipboard, images }: SharingDependencies): Sharing {
   function shareFile(file: OutgoingFile): Promise<FileShareResult> {
     return writeOutgoingFile(images, file).then(shareWrittenFile, classifyOutputError)
   }

@@ -45,6 +45,11 @@ export function isOnSameRow(a: Box, b: Box): boolean {
   return Math.abs(getMiddle(a) - getMiddle(b)) < Math.min(a.height, b.height) / 2
 }
 
+/** The horizontal distance between two boxes, in line heights. */
+export function measureGap(left: Box, right: Box): number {
+  return (right.x - getRight(left)) / Math.max(left.height, right.height)
+}
+
 export function mapCorners(corners: Corners, mapPoint: (point: Point) => Point): Corners {
   return [mapPoint(corners[0]), mapPoint(corners[1]), mapPoint(corners[2]), mapPoint(corners[3])]
 }

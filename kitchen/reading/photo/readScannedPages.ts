@@ -89,7 +89,11 @@ function locateParagraph({ lines }: Paragraph, pages: RecognizedPage[]): PageReg
 }
 
 function isDoubtfulStep(step: Paragraph): boolean {
-  return hasMisreadNumber(step.text) || listSources(step).some((line) => line.hasDoubtfulNumber)
+  const doubtfulLines = listSources(step).filter((line) => line.hasDoubtfulNumber)
+  return (
+    hasMisreadNumber(step.text) ||
+    doubtfulLines.some(({ text }) => /\p{N}/u.test(stripStepNumber(text)))
+  )
 }
 
 function readLayout(layout: RecipeLayout, pages: RecognizedPage[]): Draft | undefined {

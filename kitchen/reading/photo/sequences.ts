@@ -2,9 +2,13 @@ export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => nu
   return items.reduce((sum, item) => sum + getValue(item), 0)
 }
 
-/** Returns the lower median of `values`, or 0 where there are none. */
+/** Returns the value that `share` of `values` lie below, or 0 where there are none. */
+export function getQuantile(values: readonly number[], share: number): number {
+  return [...values].sort((a, b) => a - b)[Math.floor((values.length - 1) * share)] ?? 0
+}
+
 export function getMedian(values: readonly number[]): number {
-  return [...values].sort((a, b) => a - b)[Math.floor((values.length - 1) / 2)] ?? 0
+  return getQuantile(values, 0.5)
 }
 
 /** Splits `items` into consecutive groups. `startsGroup` is given each item and the group so far. */

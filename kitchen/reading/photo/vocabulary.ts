@@ -46,7 +46,7 @@ const COMMON_WORDS = createWordSet(`additional again almost amount another any a
   been below between book bottom but by center centre chunk day deep desired done down easy edge eight
   electric else end enough every except family favorite favourite few fifteen five flat flavor flavour
   fluffy foil fork four from full had half has have high home hour immediately inch is its kitchen
-  knife little long low made many may minutes moderate more most much my necessary needed new no not
+  knife little long low made many may miniature minutes moderate more most much my necessary needed new no not
   occasionally of off often one only or other our overnight own paper part per plus purpose quick rack raising ready
   recipe remainder remaining rich rise room same second self semi shallow should side six slow so some speed
   stand stiff sure temperature ten than that their there these they third thirty this three through

@@ -1,6 +1,8 @@
-import { type RecognizedPage, listPageLines } from "../recognizedPage"
+import { listWords } from "../../text/vocabulary"
+import { type RecognizedLine, type RecognizedPage, listPageLines } from "../recognizedPage"
 import { repairNumbers } from "../repair/repairNumbers"
 import { repairSpelling } from "../repair/repairSpelling"
+import { isKnownWord } from "../vocabulary"
 import { type PageLine, buildParagraphs } from "./buildParagraphs"
 import { flowLines } from "./flowLines"
 import { orderColumns } from "./orderColumns"
@@ -8,8 +10,18 @@ import { placeLines } from "./placeLines"
 import { removeSurroundings } from "./removeSurroundings"
 import { type RecipeLayout, splitRecipes } from "./splitRecipes"
 
+const MAX_NOISE_CONFIDENCE = 0.75
+
+/** True for what a recogniser makes of a logo, a picture or a scribble. */
+function isNoise({ text, confidence = 1 }: RecognizedLine): boolean {
+  return (
+    confidence < MAX_NOISE_CONFIDENCE &&
+    !listWords(text).some((word) => word.length > 2 && isKnownWord(word))
+  )
+}
+
 function listLinesInReadingOrder(page: RecognizedPage, pageIndex: number): PageLine[] {
-  const lines = placeLines(listPageLines(page)).map((line) => ({
+  const lines = placeLines(listPageLines(page).filter((line) => !isNoise(line))).map((line) => ({
     ...line,
     text: repairNumbers(repairSpelling(line.text)),
   }))

@@ -2,9 +2,11 @@ import { getMiddle, getRight, isOnSameRow } from "../geometry"
 import { classifyParagraph } from "./paragraphKinds"
 import { type PlacedLine, sortByRow } from "./placeLines"
 
+const MAX_COLUMN_COUNT = 8
 // In line heights.
 const BOX_PADDING = 0.25
 const MAX_OUTDENT = 3
+const MAX_ROW_OFFSET = 0.7
 // Perspective slants a gutter by up to this many pixels for each pixel of height.
 const MAX_GUTTER_SLOPE = 0.06
 
@@ -18,12 +20,14 @@ function getInkRange({ box }: PlacedLine): [start: number, end: number] {
   return [box.x + BOX_PADDING * box.height, getRight(box) - BOX_PADDING * box.height]
 }
 
-function findRightNeighbor(line: PlacedLine, lines: PlacedLine[]): PlacedLine | undefined {
-  return lines
+function findRightNeighbor(sortedLines: PlacedLine[], index: number): PlacedLine | undefined {
+  const line = sortedLines[index]
+  return sortedLines
+    .slice(Math.max(0, index - MAX_COLUMN_COUNT), index + MAX_COLUMN_COUNT)
     .filter(
       (other) =>
         other !== line &&
-        Math.abs(getMiddle(other.box) - getMiddle(line.box)) < 0.7 * line.box.height &&
+        Math.abs(getMiddle(other.box) - getMiddle(line.box)) < MAX_ROW_OFFSET * line.box.height &&
         getInkRange(other)[0] > getInkRange(line)[1],
     )
     .sort((a, b) => a.box.x - b.box.x)[0]
@@ -64,8 +68,8 @@ function countLines({ left, right }: Split): number {
 function findLongestSplit(sortedLines: PlacedLine[]): Split | undefined {
   let longest: Split | undefined
   sortedLines.forEach((line, index) => {
-    const neighbor = findRightNeighbor(line, sortedLines)
-    if (!neighbor) return
+    const neighbor = findRightNeighbor(sortedLines, index)
+    if (!neighbor || (longest && countLines(longest) === sortedLines.length)) return
     const above = traceGutter(line, neighbor, sortedLines.slice(0, index).reverse())
     const below = traceGutter(line, neighbor, sortedLines.slice(index))
     const split = { left: [...above.left, ...below.left], right: [...above.right, ...below.right] }

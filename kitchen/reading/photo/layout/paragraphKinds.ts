@@ -1,5 +1,7 @@
 import { splitSentences, stripStepNumber } from "../../cleanLines"
 import { classifyLine } from "../../text/classifyLine"
+import { getSectionKind } from "../../text/sectionLabels"
+import { isCompleteIngredient, splitIngredientList } from "../../text/splitInlineLists"
 import { getLineKind } from "../../text/textLines"
 import { isMeasureUnit, namesDish, namesFood } from "../vocabulary"
 
@@ -13,11 +15,16 @@ export type ParagraphKind =
   | "detail" // "Serves 4"
   | "prose"
 
+export function isUpperCase(text: string): boolean {
+  return !/\p{Ll}/u.test(text)
+}
+
 /** True for "Cream of Celery Soup" and for "CELERY SOUP". */
 export function isTitleCase(text: string): boolean {
   const words = text.match(/\p{L}[\p{L}'’-]*/gu) ?? []
   return words.every(
-    (word, index) => /^\p{Lu}/u.test(word) || (index > 0 && /^(?:.{1,3}|with|from)$/.test(word)),
+    (word, index) =>
+      /^\p{Lu}/u.test(word) || (index > 0 && index < words.length - 1 && word.length <= 4),
   )
 }
 
@@ -42,6 +49,22 @@ function isDishName(text: string): boolean {
 
 export function isNumberedStep(text: string): boolean {
   return stripStepNumber(text) !== text
+}
+
+/** Removes the label of "Method: Heat the oven" or "You will need: 2 eggs". */
+export function stripInlineLabel(text: string): string {
+  const [label, name] = /^([^:]{1,30}): ?(?=\S+ \S)/.exec(text) ?? []
+  return label && getSectionKind(name) && getSectionKind(name) !== "notes"
+    ? text.slice(label.length)
+    : text
+}
+
+/** Splits ingredients that are printed as running text. Any other text is returned as one item. */
+export function splitRunInList(text: string): string[] {
+  const items = splitIngredientList(text.replace(/(\p{Ll}{4})\. ?(?=\p{N})/gu, "$1, "))
+  return items.filter(isCompleteIngredient).length > 1 && items.slice(0, 2).every(namesFood)
+    ? items
+    : [text]
 }
 
 export function classifyParagraph(text: string): ParagraphKind {

@@ -6,6 +6,7 @@ import {
   getMiddle,
   getRight,
   isOnSameRow,
+  measureGap,
   mergeBoxes,
   straightenOutline,
 } from "../geometry"
@@ -20,6 +21,8 @@ const MIN_GUTTER_WIDTH = 0.1
 const MAX_WORD_GAP = 3
 const MAX_AMOUNT_GAP = 6
 const MAX_INDENT = 2.5
+const MAX_HEIGHT_RATIO = 2
+const MIN_REPEAT_OVERLAP = 0.3
 const MAX_NEIGHBOR_DISTANCE = 2.5
 
 const AMOUNT_CELL_PATTERN = /^(?:[\d¼-¾⅐-⅞%/.,–-]{1,7} ?|[Il] |[Il]$){1,2}(\p{L}+\.?)?$/u
@@ -51,10 +54,6 @@ function isInAmountColumn(cell: PlacedLine, lines: PlacedLine[]): boolean {
   )
 }
 
-function measureGap(left: Box, right: Box): number {
-  return (right.x - getRight(left)) / Math.max(left.height, right.height)
-}
-
 /** True where the lines above and below show the gap between `left` and `right` to be a gutter. */
 function isGutter(left: Box, right: Box, lines: PlacedLine[]): boolean {
   const neighbors = lines
@@ -72,16 +71,35 @@ function isGutter(left: Box, right: Box, lines: PlacedLine[]): boolean {
   return neighbors.some(({ x }) => x > gapStart && x < right.x + MAX_INDENT * right.height)
 }
 
+function isAmountOf(left: PlacedLine, right: PlacedLine): boolean {
+  if (left.text.length <= 3 && isMeasureUnit(right.text.split(" ", 1)[0])) return true
+  const hasUnit = /\p{L}{2}/u.test(left.text)
+  return isAmountCell(left.text) && !(hasUnit && startsWithAmount(right.text))
+}
+
 function isOneLine(left: PlacedLine, right: PlacedLine, lines: PlacedLine[]): boolean {
   const gap = measureGap(left.box, right.box)
-  const isMisreadAmount = left.text.length <= 3 && isMeasureUnit(right.text.split(" ", 1)[0])
-  if (/\p{L}{2}/u.test(left.text) && isAmountCell(left.text) && startsWithAmount(right.text))
-    return false
-  if (isAmountCell(left.text) || isMisreadAmount) return gap < MAX_AMOUNT_GAP
   const heightRatio = left.box.height / right.box.height
-  if (gap > MAX_WORD_GAP || Math.max(heightRatio, 1 / heightRatio) > 1.8) return false
-  if (gap > 1 && startsWithAmount(right.text) && namesFood(left.text)) return false
+  if (heightRatio > MAX_HEIGHT_RATIO) return false
+  if (isAmountOf(left, right)) return gap < MAX_AMOUNT_GAP
+  if (gap > MAX_WORD_GAP || heightRatio < 1 / MAX_HEIGHT_RATIO) return false
+  if (
+    gap > 1 &&
+    startsWithAmount(right.text) &&
+    namesFood(left.text) &&
+    startsWithAmount(left.text)
+  )
+    return false
   return !isGutter(left.box, right.box, lines)
+}
+
+/** True where two overlapping boxes both hold the start of one line. */
+function isRepeatedBy(left: PlacedLine, right: PlacedLine): boolean {
+  return (
+    right.text.startsWith(`${left.text} `) &&
+    isOnSameRow(left.box, right.box) &&
+    Math.max(measureGap(left.box, right.box), measureGap(right.box, left.box)) < -MIN_REPEAT_OVERLAP
+  )
 }
 
 function joinLines(first: PlacedLine, second: PlacedLine): PlacedLine {
@@ -118,6 +136,7 @@ export function placeLines(recognizedLines: RecognizedLine[]): PlacedLine[] {
       sources: [line],
     }))
     .filter(({ text, box }) => /[\p{L}\p{N}%&]/u.test(text) && box.height > 0)
+    .filter((fragment, _, others) => !others.some((other) => isRepeatedBy(fragment, other)))
   const lines = joinNeighbors(fragments, (left, right) =>
     isOneLine(left, right, fragments) ? joinLines(left, right) : undefined,
   )

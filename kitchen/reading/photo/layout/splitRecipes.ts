@@ -2,10 +2,10 @@ import { formatHeading } from "../../../recipe/sections"
 import { classifyLine } from "../../text/classifyLine"
 import { getSectionKind } from "../../text/sectionLabels"
 import { splitBefore } from "../sequences"
-import { namesFood } from "../vocabulary"
+import { namesDish, namesFood } from "../vocabulary"
 import type { Paragraph } from "./buildParagraphs"
 import { findTitles, isComponentHeading } from "./findTitles"
-import { isTitleCase } from "./paragraphKinds"
+import { isTitleCase, isUpperCase } from "./paragraphKinds"
 
 const NUTRITION_PATTERN =
   /^(?:nutrition|(?:per|each) (?:serving|portion))|\d ?(?:calories|kcal|cal\b)/i
@@ -19,11 +19,8 @@ export interface RecipeLayout {
   notes: Paragraph[]
 }
 
-type Role = Exclude<keyof RecipeLayout, "title">
-
-function isUpperCase(text: string): boolean {
-  return !/\p{Ll}/u.test(text)
-}
+const ROLES = ["details", "ingredients", "steps", "notes"] as const
+type Role = (typeof ROLES)[number]
 
 function isSubheading({ text, lines }: Paragraph, next: Paragraph | undefined): boolean {
   if (next?.kind !== "ingredient" && next?.kind !== "step") return false
@@ -48,7 +45,10 @@ function isUnmeasuredIngredient(
   const precedesList = next?.kind === "ingredient" && next.lines[0].placement === "adjacent"
   if (name.lines[0].typeSize > 1.3) return false
   if (role !== "ingredients") return precedesList && namesFood(name.text)
-  return precedesList || namesFood(name.text) || name.lines[0].placement === "adjacent"
+  const mayBeByline = isTitleCase(name.text) && name.text.includes(" ")
+  return (
+    namesFood(name.text) || name.lines[0].placement === "adjacent" || (precedesList && !mayBeByline)
+  )
 }
 
 function assignRoles(paragraphs: Paragraph[], title: Paragraph | undefined): RecipeLayout {
@@ -92,6 +92,14 @@ function redistributeSteps(layouts: RecipeLayout[]): void {
   }
 }
 
+/** False for a coupon or a running head that has been taken for a title. */
+function isWholeRecipe({ title, ingredients, steps }: RecipeLayout): boolean {
+  if (ingredients.length > 1)
+    return steps.length > 0 || ingredients.filter(({ text }) => namesFood(text)).length > 1
+  const isNamed = title !== undefined && (namesDish(title.text) || namesFood(title.text))
+  return isNamed && /^\P{Ll}/u.test(steps[0]?.text ?? "")
+}
+
 /** Divides paragraphs in reading order into recipes. The tail of an earlier recipe is left out. */
 export function splitRecipes(paragraphs: Paragraph[]): RecipeLayout[] {
   const titles = new Set(findTitles(paragraphs))
@@ -100,14 +108,12 @@ export function splitRecipes(paragraphs: Paragraph[]): RecipeLayout[] {
   )
   if (layouts.length < 2) return layouts
 
-  const titled = layouts.filter(({ title }) => title)
-  const untitled = layouts.filter(({ title, ingredients }) => !title && ingredients.length > 1)
-  redistributeSteps(titled)
-  if (untitled.length === 0 || titled[0].ingredients.length > 0) return [...titled, ...untitled]
-
-  // The ingredients are in a sidebar that is read before the title.
-  for (const role of ["details", "ingredients", "steps", "notes"] as const) {
-    titled[0][role].unshift(...untitled[0][role])
+  const [first, second] = layouts
+  const hasSidebar = !first.title && first.ingredients.length > 1 && second.ingredients.length === 0
+  if (hasSidebar) {
+    for (const role of ROLES) second[role].unshift(...first[role].splice(0))
   }
-  return titled
+  const titled = layouts.filter(({ title }) => title)
+  redistributeSteps(titled)
+  return [...titled, ...layouts.filter(({ title }) => !title)].filter(isWholeRecipe)
 }

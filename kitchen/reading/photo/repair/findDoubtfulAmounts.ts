@@ -23,6 +23,8 @@ const MAX_QUANTITIES: Record<string, number> = {
   g: 3000,
   ml: 3000,
 }
+const MIN_LINE_CONFIDENCE = 0.85
+const SEASONING_PATTERN = /\bsalt\b|(?:^|black |white |ground )pepper$|^(?:dash|pinch|few)\b/i
 const SPELLED_UNIT_PATTERN = /^(?:cup|teaspoon|tablespoon|pound|pint|quart|stick)s?$/i
 const MEASURE_PATTERN = new RegExp(`(${NUMBER_SOURCE}) ?-? ?(\\p{L}+)`, "gu")
 const CLEAN_START_PATTERN = new RegExp(
@@ -62,7 +64,8 @@ export function hasMisreadNumber(text: string): boolean {
 /** True for "cup sugar", "h cup sugar" and "1 2 cup sugar". */
 function hasUnreadableAmount(text: string): boolean {
   const startsWithLetter = /^\p{L}/u.test(text)
-  if (!startsWithLetter && !CLEAN_START_PATTERN.test(text)) return true
+  const endsWithStrayAmount = /\p{L}\.? (?:\d|[\d/]{3}|\d?[¼-¾⅐-⅞])$/u.test(text)
+  if (!startsWithLetter && (endsWithStrayAmount || !CLEAN_START_PATTERN.test(text))) return true
   const [first, second = ""] = text.replace(/^[\p{N}/.,– -]+/u, "").split(" ")
   if (first.length <= 2 && isMeasureUnit(second) && !/^fl/i.test(first)) return true
   if (!startsWithLetter) return false
@@ -103,9 +106,11 @@ function isVisiblyMisread({ text, sources }: ScannedLine): boolean {
   )
 }
 
-/** True for "eggs, beaten" in a list whose other unmeasured lines start with a capital or "salt". */
-function hasLostCount(text: string): boolean {
-  return /^\p{Ll}\P{N}*$/u.test(text) && classifyLine(text) !== "unmeasured"
+/** True for "eggs, beaten", but not for a line that needs no amount: "Salt", "oil, for frying". */
+function mayHaveLostCount(text: string): boolean {
+  return (
+    !/\p{N}/u.test(text) && !SEASONING_PATTERN.test(text) && classifyLine(text) !== "unmeasured"
+  )
 }
 
 /**
@@ -137,8 +142,11 @@ export function findDoubtfulAmounts(ingredients: ScannedLine[]): number[] {
     const isUnverified = sources.some(({ confidence }) => confidence === undefined)
     const isDoubtful =
       misreadLines.has(line) ||
-      hasLostCount(text) ||
-      sources.some(({ hasDoubtfulNumber }) => hasDoubtfulNumber) ||
+      mayHaveLostCount(text) ||
+      sources.some(
+        ({ hasDoubtfulNumber, confidence = 1 }) =>
+          hasDoubtfulNumber || confidence < MIN_LINE_CONFIDENCE,
+      ) ||
       (isUnverified && !printsSlashedFractions && couldHideFraction(text, hasMisreadSigns))
     return isDoubtful && !isHeading(text) ? index : []
   })

@@ -13,6 +13,7 @@ describe("repairNumbers", () => {
     ["2 Ibs. beef", "2 lbs. beef"],
     ["8 0z cheese", "8 oz cheese"],
     ["Bake at 35O for Io minutes", "Bake at 350 for 10 minutes"],
+    ["Bake at 3759 for 15minutes", "Bake at 375° for 15 minutes"],
     [".175g butter", "175g butter"],
     ["2. cups oats", "2 cups oats"],
   ])("repairs %s", (text, expected) => {

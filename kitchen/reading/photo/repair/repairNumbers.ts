@@ -10,11 +10,12 @@ function isCountable(word: string): boolean {
   return findUnit(word) !== undefined || SIZE_WORDS.has(word.toLowerCase()) || namesFood(word)
 }
 
-/** "2 Ibs", "2 1bs" and "8 0z" have letters that look like digits. */
+/** "2 Ibs", "8 0z" and "at 3509" have units that look like digits. */
 function repairUnits(text: string): string {
   return text
     .replace(/(^|[\p{N} (-])[I1|]b(s?)\b/gu, "$1lb$2")
     .replace(/(\p{N}[ -]?)0(z)\b/giu, "$1o$2")
+    .replace(/\b((?:to|at) [2-5](?:00|25|50|75))[09]\b/gi, "$1°")
 }
 
 /** "l cup", "I/2" and "35O" have digits that look like letters. */
@@ -41,7 +42,8 @@ function stripLeadingMarks(text: string): string {
 function repairSpacing(text: string): string {
   return text
     .replace(/(^|[^\d/])([1-9])(1\/[2348]|2\/3|3\/[48]|[57]\/8)(?![\d/])/g, "$1$2 $3")
-    .replace(/^([\p{N}/ ]{0,6}\p{N})(?=\p{L}{3}|\(|[ctT]\.)/u, "$1 ")
+    .replace(/(\p{N})(?=\p{L}{3}|\(|[ctT]\.)/gu, "$1 ")
+    .replace(/(\p{Ll}{2})(?=\p{N})|(\p{L}\.)(?=\()/gu, "$1$2 ")
     .replace(/^(\p{N}{1,2})[.,:'’-] ?(\p{L}+)(?=\.? )/u, (match, amount: string, word: string) =>
       isMeasureUnit(word) && !/^Pound$/.test(word) ? `${amount} ${word}` : match,
     )

@@ -3,6 +3,7 @@ import { endsSentence } from "../../cleanLines"
 import { isKnownWord, isMeasureUnit } from "../vocabulary"
 
 const MIN_WORD_LENGTH = 3
+const MIN_LONG_WORD_LENGTH = 7
 const MAX_WORD_LENGTH = 24
 
 // What a recogniser reports, and what was printed. "f" stands for the fl and fi ligatures.
@@ -13,11 +14,22 @@ const CONFUSIONS = [
   ["l", "i"],
   ["1", "l"],
   ["1", "i"],
-  ["0", "o"],
+
   ["q", "g"],
+
   ["rn", "m"],
   ["f", "fl"],
   ["f", "fi"],
+]
+// These would turn a short word into another real one.
+const LONG_WORD_CONFUSIONS = [
+  ...CONFUSIONS,
+  ["n", "u"],
+  ["n", "a"],
+  ["c", "o"],
+  ["o", "c"],
+  ["o", "e"],
+  ["o", "a"],
 ]
 // Words that are never the start or end of a compound, so a space beside them was lost.
 const SEPARATE_WORD_PATTERN =
@@ -28,10 +40,14 @@ const FLOUR_PATTERN =
   /\b(?:cups?|c\.|\w*spoons?|sifted|purpose|plain|raising|rising|wheat) four\b|\b(?:the|remaining|add|sift|with|and) four(?=[,.;]| and\b)/gi
 
 function findRespelling(word: string): string | undefined {
-  for (const [misread, printed] of CONFUSIONS) {
+  const withoutZeros = word.replace(/0/g, "o")
+  if (isKnownWord(withoutZeros)) return withoutZeros
+  const confusions = word.length >= MIN_LONG_WORD_LENGTH ? LONG_WORD_CONFUSIONS : CONFUSIONS
+  for (const [misread, printed] of confusions) {
     for (let index = word.indexOf(misread); index >= 0; index = word.indexOf(misread, index + 1)) {
       const candidate = word.slice(0, index) + printed + word.slice(index + misread.length)
-      const isLongEnough = word.length > MIN_WORD_LENGTH || /^(?:cup|egg|oil)$/.test(candidate)
+      const isLongEnough =
+        word.length > MIN_WORD_LENGTH || /^(?:can|cod|cup|cut|egg|oil)$/.test(candidate)
       if (isLongEnough && isKnownWord(candidate)) return candidate
     }
   }
@@ -68,6 +84,8 @@ function repairPunctuation(text: string): string {
   return text
     .replace(/(\p{L}[,;]|\p{Ll}{2}\.|\))(?=\p{L})/gu, "$1 ")
     .replace(/ ([,;.])(?= |$)/g, "$1")
+    .replace(/ ?\.{2,} ?/g, " ")
+    .trim()
     .replace(/\b(\p{L}{3,20})\.(?= \p{Ll})/gu, (match, word: string) =>
       isKnownWord(word.toLowerCase()) && !findUnit(word) && endsSentence(match)
         ? `${word},`
@@ -90,6 +108,7 @@ function joinSplitWords(text: string): string {
 export function repairSpelling(text: string): string {
   if (/www\.|https?:|\.com\b/i.test(text)) return text
   return joinSplitWords(repairPunctuation(text))
+    .replace(/\bT0\b/g, "TO")
     .replace(/\p{L}(?:[01]{0,2}\p{L})*/gu, repairWord)
     .replace(FLOUR_PATTERN, (match) => match.replace("four", "flour"))
 }

@@ -1,3 +1,5 @@
+import { getQuantile } from "@/kitchen/reading/photo/sequences"
+import { measureContrasts } from "../measureContrasts"
 import type { FloatTensor, GrayImage, LineReading, LineStrip, Span } from "../messages"
 import { type Character, decodeCharacters } from "./decodeCharacters"
 import { type Numerals, decodeNumerals } from "./decodeNumerals"
@@ -7,6 +9,7 @@ import { type Models, runModel } from "./models"
 // In line heights. The detector's outline can clip the first and last characters.
 const TEXT_PADDING = 0.15
 const MIN_MARGIN_NUMERAL_CONFIDENCE = 0.8
+const MIN_MARGIN_NUMERAL_CONTRAST = 0.4
 const MIN_FIRST_PASS_CONFIDENCE = 0.93
 const CONDENSED_TYPE_STRETCH = 1.4
 
@@ -58,10 +61,18 @@ async function recognizeCharacters(
 }
 
 /** The detector often misses an amount that stands apart, so the span grows to include one. */
-function expandSpan(textSpan: Span, { fractions, digits }: Numerals): Span {
+function expandSpan({ textSpan, fractionImage }: LineStrip, { fractions, digits }: Numerals): Span {
+  const contrasts = measureContrasts(fractionImage)
+  const getContrast = ({ start, end }: Span): number =>
+    getQuantile(contrasts.slice(start * fractionImage.height, end * fractionImage.height), 0.9)
+  const minContrast = MIN_MARGIN_NUMERAL_CONTRAST * getContrast(textSpan)
   const numeralStarts = [...fractions, ...digits]
-    .filter(({ start, confidence }) => start > 0 && confidence >= MIN_MARGIN_NUMERAL_CONFIDENCE)
+    .filter(
+      (numeral) =>
+        numeral.confidence >= MIN_MARGIN_NUMERAL_CONFIDENCE && getContrast(numeral) >= minContrast,
+    )
     .map(({ start }) => start)
+    .filter((start) => start > 0)
   return {
     start: Math.max(0, Math.min(textSpan.start, ...numeralStarts) - TEXT_PADDING),
     end: textSpan.end + TEXT_PADDING,
@@ -71,7 +82,7 @@ function expandSpan(textSpan: Span, { fractions, digits }: Numerals): Span {
 export async function readLine(strip: LineStrip, models: Models): Promise<LineReading> {
   const fractionInput = buildFractionInput(strip.fractionImage)
   const numerals = decodeNumerals(await runModel(models.fraction, fractionInput))
-  const span = expandSpan(strip.textSpan, numerals)
+  const span = expandSpan(strip, numerals)
   const characters = await recognizeCharacters(strip.recognitionImage, span, models)
   const isInSpan = ({ start, end }: Span): boolean => start >= span.start && end <= span.end
   const reading = mergeReadings(characters, {

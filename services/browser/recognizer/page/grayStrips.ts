@@ -1,4 +1,5 @@
-import type { OutlineMeasures } from "@/kitchen/reading/photo/geometry"
+import { type OutlineMeasures, getBoxCorners, mapCorners } from "@/kitchen/reading/photo/geometry"
+import type { Corners } from "@/kitchen/reading/photo/recognizedPage"
 import type { GrayImage, Span } from "../messages"
 import { createContext } from "./canvas"
 
@@ -46,18 +47,16 @@ export function drawStrip(
   return convertToGray(context.getImageData(0, 0, width, height))
 }
 
-/** Finds the band between baseline and x-height, where vertical strokes are densest, in line heights. */
-export function findCoreBand({ width, height, pixels }: GrayImage): Span {
-  const energies = Array.from({ length: height }, (_, y) => {
-    let energy = 0
-    for (let index = y * width + 2; index < (y + 1) * width; index++) {
-      energy += (pixels[index] - pixels[index - 2]) ** 2
-    }
-    return energy
-  })
-  const threshold = 0.4 * Math.max(...energies)
-  return {
-    start: energies.findIndex((energy) => energy >= threshold) / height,
-    end: (energies.findLastIndex((energy) => energy >= threshold) + 1) / height,
+/** Returns the outline, in page pixels, of a part of the strip that `transform` locates. */
+export function locateInPage(transform: DOMMatrix, columns: Span, rows: Span): Corners {
+  const box = {
+    x: columns.start,
+    y: rows.start,
+    width: columns.end - columns.start,
+    height: rows.end - rows.start,
   }
+  return mapCorners(getBoxCorners(box), (point) => {
+    const { x, y } = transform.transformPoint(point)
+    return { x: Math.round(x), y: Math.round(y) }
+  })
 }

@@ -9,6 +9,7 @@ import { getMedian, sumBy } from "@/kitchen/reading/photo/sequences"
 import type { Rotation } from "@/services/contracts/images"
 import { rotateBitmap } from "./canvas"
 import { detectOutlines } from "./detectOutlines"
+import { fitOutlines } from "./fitOutlines"
 import type { InferencePool } from "./inferencePool"
 import { buildLineRegions } from "./lineRegions"
 import { readRegion } from "./readRegion"
@@ -45,11 +46,11 @@ async function readPage(
   pool: InferencePool,
 ): Promise<RecognizedPage> {
   // Longest first, so that the workers finish together.
-  const regions = buildLineRegions(outlines).sort(
+  const regions = buildLineRegions(fitOutlines(bitmap, outlines)).sort(
     (a, b) => measureOutline(b.corners).width - measureOutline(a.corners).width,
   )
   const lines = await Promise.all(regions.map((region) => readRegion(bitmap, region, pool)))
-  const blocks = groupIntoBlocks(lines.filter((line) => line.text))
+  const blocks = groupIntoBlocks(lines.filter((line) => line !== undefined))
   return { width: bitmap.width, height: bitmap.height, blocks }
 }
 

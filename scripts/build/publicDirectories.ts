@@ -1,5 +1,6 @@
 import { cp, rm } from "node:fs/promises"
 import { resolveFromRoot } from "../support/paths"
+import { copyPdfAssets } from "./pdfAssets"
 import { buildRecognizerAssets } from "./recognizerAssets"
 
 export const DEV_PUBLIC_DIRECTORY = resolveFromRoot("dev/public")
@@ -8,6 +9,7 @@ const WEB_ICON_NAMES = ["favicon.png", "web-192.png", "web-512.png", "web-maskab
 /** Generates `public/vendor`, and copies `public` to the dev project, where Expo refuses a link. */
 export async function preparePublicDirectories(): Promise<void> {
   await buildRecognizerAssets(resolveFromRoot("public/vendor/recognizer"))
+  await copyPdfAssets(resolveFromRoot("public/vendor/pdf"))
   for (const name of WEB_ICON_NAMES) {
     await cp(resolveFromRoot("assets/icons", name), resolveFromRoot("public/vendor/icons", name))
   }

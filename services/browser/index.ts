@@ -24,7 +24,7 @@ export function createBrowserServices(): Services {
     ...core,
     ...createCookingServices(core),
     ...createImportingServices(),
-    ...createScanServices(core),
+    ...createScanServices(),
     ...createSharingServices(core),
     ...createSyncServices(core),
     ...createTransferServices(),

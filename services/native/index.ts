@@ -24,7 +24,7 @@ export function createNativeServices(): Services {
     ...core,
     ...createCookingServices(core),
     ...createImportingServices(),
-    ...createScanServices(core),
+    ...createScanServices(),
     ...createSharingServices(),
     ...createSyncServices(core),
     ...createTransferServices(),

@@ -9,7 +9,7 @@ import { useMeasuredSize } from "./useMeasuredSize"
 
 // In fractions of the page. An amount that went undetected lies to the left of its line's region.
 const STRIP_PADDING = { x: 0.05, y: 0.008 }
-const MIN_STRIP_HEIGHT = 52
+const MIN_STRIP_HEIGHT = 40
 const MAX_STRIP_HEIGHT = 110
 
 interface PageStripProps {

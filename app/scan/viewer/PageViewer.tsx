@@ -29,7 +29,7 @@ export function PageViewer({ imageRef, title, onClose }: PageViewerProps): React
             </Text>
             <Button variant="primary" icon="close" label={t("common.close")} onPress={onClose} />
           </Row>
-          <ZoomablePage imageRef={imageRef} label={t("scan.pages.picture")} />
+          <ZoomablePage imageRef={imageRef} />
         </View>
       </View>
     </Overlay>

@@ -13,9 +13,8 @@ const MAX_ZOOM = ZOOM_STEP ** 5
 
 interface ZoomablePageProps {
   imageRef: string
-  label: string
-  /** Sizes the frame around the page. Without it the page takes its parent's remaining space. */
-  frameStyle?: ViewStyle
+  /** With it the frame takes the page's shape. Without it, its parent's remaining space. */
+  maxHeight?: number
   /** Buttons that follow the zoom buttons. */
   actions?: ReactNode
   /** Laid over the image. Position them in percentages. */
@@ -27,13 +26,16 @@ function clampZoom(zoom: number): number {
 }
 
 export function ZoomablePage(props: ZoomablePageProps): ReactElement {
-  const { imageRef, label, frameStyle, actions, children } = props
+  const { imageRef, maxHeight, actions, children } = props
   const theme = useTheme()
   const [frameSize, onLayout] = useMeasuredSize()
   const [aspectRatio, setAspectRatio] = useState(DEFAULT_ASPECT_RATIO)
   const [zoom, setZoom] = useState(1)
   const fittedWidth = Math.floor(Math.min(frameSize.width, frameSize.height * aspectRatio))
   const width = Math.max(1, fittedWidth) * zoom
+  const frameStyle = maxHeight
+    ? { height: Math.min(maxHeight, frameSize.width / aspectRatio) }
+    : $fill
 
   function multiplyZoom(factor: number): number {
     setZoom((current) => clampZoom(current * factor))
@@ -41,10 +43,10 @@ export function ZoomablePage(props: ZoomablePageProps): ReactElement {
   }
 
   return (
-    <Column gap="xs" fills={!frameStyle}>
-      <View onLayout={onLayout} style={[$frame(theme), frameStyle ?? $fill]}>
+    <Column gap="xs" fills={!maxHeight}>
+      <View onLayout={onLayout} style={[$frame(theme), frameStyle]}>
         <PanViewport
-          label={label}
+          label={t("scan.pages.picture")}
           viewportSize={frameSize}
           contentSize={{ width, height: width / aspectRatio }}
           onPinch={multiplyZoom}

@@ -1,6 +1,8 @@
-import type { CoreServices } from "../../contracts/core"
 import type { ScanServices } from "../../contracts/scan"
+import { createBrowserRecognizer } from "../recognizer/createBrowserRecognizer"
+import { subscribeToDroppedScans } from "./droppedScans"
+import { pdfReader } from "./pdfReader"
 
-export function createScanServices(_core: CoreServices): ScanServices {
-  return {}
+export function createScanServices(): ScanServices {
+  return { recognizer: createBrowserRecognizer(), pdfReader, subscribeToDroppedScans }
 }

@@ -1,6 +1,6 @@
-import type { CoreServices } from "../../contracts/core"
 import type { ScanServices } from "../../contracts/scan"
+import { createNativeRecognizer } from "../recognizer/createNativeRecognizer"
 
-export function createScanServices(_core: CoreServices): ScanServices {
-  return {}
+export function createScanServices(): ScanServices {
+  return { recognizer: createNativeRecognizer() }
 }

@@ -156,6 +156,7 @@ describe("the title", () => {
     ["a contributor's name", "OAT BARS\nJean Hallam"],
     ["a chapter heading", "CAKES AND COOKIES\n\nOat Bars"],
     ["an advertisement", "Bake a Better Cake with Hilltop Flour\n\nOat Bars"],
+    ["a page number beside it", "Oat Bars            27"],
     ["a recipe number", "14. Oat Bars"],
   ])("is told from %s", (_, top) => {
     expect(readDraft(`${top}\n\n2 cups oats\n1 egg\nMix and bake.`).title).toBe("Oat Bars")
@@ -202,9 +203,9 @@ describe("columns", () => {
 
   it("leaves out the edge of the facing page", () => {
     const page = `
-      stir well      Oat Bars
+      tir well       Oat Bars
       2 cups         2 cups oats
-      the milk       ½ cup honey
+      he milk        ½ cup honey
       and salt       Mix the oats with the honey and bake.`
     expect(readDrafts(page, { leftMargin: 0 })).toMatchObject([
       { ingredients: ["2 cups oats", "½ cup honey"] },
@@ -213,6 +214,18 @@ describe("columns", () => {
 })
 
 describe("steps", () => {
+  it("keeps a narrow column at the very edge of a clipping", () => {
+    const page = `
+      Old-Fashioned Honey and Oat Bars
+
+      Melt the honey,     2 cups oats
+      add the oats        ½ cup honey
+      and bake.           1 egg`
+    expect(readDraft(page, { leftMargin: 0 }).steps).toEqual([
+      "Melt the honey, add the oats and bake.",
+    ])
+  })
+
   it("continues a sentence on the next page", () => {
     const pages = ["Oat Bars\n2 cups oats\n1 egg\nMix the oats with the", "egg and bake."]
     expect(readScannedPages(pages.map((text) => typesetPage(text)))[0].steps).toEqual([

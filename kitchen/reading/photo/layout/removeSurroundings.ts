@@ -1,8 +1,9 @@
 import { isIngredientLike, startsWithAmount } from "../../text/classifyLine"
 import { parseDetails } from "../../text/parseDetails"
-import { getMiddle, getRight, isOnSameRow } from "../geometry"
+import { listWords } from "../../text/vocabulary"
+import { getRight, isOnSameRow, mergeBoxes } from "../geometry"
 import { getMedian } from "../sequences"
-import { namesDish, namesFood } from "../vocabulary"
+import { isKnownWord, namesDish, namesFood } from "../vocabulary"
 import { type PlacedLine, sortByRow } from "./placeLines"
 
 const PAGE_NUMBER_PATTERN = /^[-–—[( ]{0,2}(?:page )?\d{1,4}[-–—\]) ]{0,2}$/i
@@ -10,51 +11,62 @@ const NUMBERED_HEAD_PATTERN = /^\d{2,4} \P{Ll}{4,60}$|^\P{Ll}{4,60} \d{2,4}$|\| 
 const NUTRITION_PANEL_PATTERN = /^(?:nutrition(?:al)? ?(?:facts|information)|typical values)$/i
 const PACKAGING_PATTERN =
   /^net ?(?:wt|weight)|^(?:distributed|manufactured|packed|printed) (?:by|for|in) \p{Lu}|^best (?:before|by|if)\b|\b1-8\d\d-\d{3}/iu
+const MIN_CUT_WORD_SHARE = 0.3
 // As a share of the widest column.
 const MAX_FACING_PAGE_WIDTH = 0.6
 // In line heights.
+const MAX_EDGE_DISTANCE = 0.25
+const MAX_RUNNING_HEAD_HEIGHT = 1.4
+const MAX_LINE_PITCH = 1.4
 const MAX_PANEL_GAP = 3
 
 function getColumnWidth(column: PlacedLine[]): number {
   return Math.max(...column.map(({ box }) => box.width))
 }
 
-/** The facing page shows as a narrow column whose lines run off the side of the photo. */
+/** Returns the word of `line` that touches a side of the photo, if one does. */
+function findEdgeWord({ text, sources }: PlacedLine, pageWidth: number): string | undefined {
+  const box = mergeBoxes(sources.map((source) => source.box))
+  const maxDistance = MAX_EDGE_DISTANCE * box.height
+  if (box.x < maxDistance) return listWords(text).at(0)
+  return pageWidth - getRight(box) < maxDistance ? listWords(text).at(-1) : undefined
+}
+
+/** The facing page shows as a narrow column whose words are cut by the side of the photo. */
 function isFacingPage(column: PlacedLine[], widestColumnWidth: number, pageWidth: number): boolean {
-  const cutLines = column.filter(({ text, sources }) => {
-    const touchesEdge = sources.some(
-      ({ box }) => Math.min(box.x, pageWidth - getRight(box)) < box.height / 4,
-    )
-    return touchesEdge && !isIngredientLike(text)
-  })
-  const isNarrow = getColumnWidth(column) < MAX_FACING_PAGE_WIDTH * widestColumnWidth
-  return isNarrow && cutLines.length >= 3 && cutLines.length > 0.6 * column.length
+  const edgeWords = column.flatMap((line) => findEdgeWord(line, pageWidth) ?? [])
+  return (
+    getColumnWidth(column) < MAX_FACING_PAGE_WIDTH * widestColumnWidth &&
+    edgeWords.length > Math.max(2, column.length / 2) &&
+    edgeWords.filter((word) => !isKnownWord(word)).length >= MIN_CUT_WORD_SHARE * edgeWords.length
+  )
 }
 
-/** Returns the row of `outerLine` where it holds a page number, and so is a running head or foot. */
-function findRunningRow(outerLine: PlacedLine, lines: PlacedLine[]): PlacedLine[] {
-  const usualHeight = getMedian(lines.map(({ box }) => box.height))
-  const row = lines.filter(
-    ({ box }) => isOnSameRow(box, outerLine.box) && box.height < 1.4 * usualHeight,
+function hasPageNumber({ text }: PlacedLine): boolean {
+  return (
+    PAGE_NUMBER_PATTERN.test(text) || (NUMBERED_HEAD_PATTERN.test(text) && !isIngredientLike(text))
   )
-  const hasPageNumber = row.some(
-    ({ text }) =>
-      PAGE_NUMBER_PATTERN.test(text) ||
-      (NUMBERED_HEAD_PATTERN.test(text) && !isIngredientLike(text)),
-  )
-  return hasPageNumber ? row.filter(({ text }) => !parseDetails(text)) : []
 }
 
-function isSetApart(row: PlacedLine[], lines: PlacedLine[]): boolean {
-  return lines.every(
-    (line) =>
-      row.includes(line) ||
-      row.every(
-        ({ box }) =>
-          Math.abs(getMiddle(box) - getMiddle(line.box)) > 1.5 * line.box.height ||
-          Math.abs(box.x - line.box.x) > 2 * box.height,
-      ),
+/** Returns the running head or foot, given the page's lines from that end inwards. */
+function findRunningRow(lines: PlacedLine[]): PlacedLine[] {
+  const maxHeight = MAX_RUNNING_HEAD_HEIGHT * getMedian(lines.map(({ box }) => box.height))
+  const row = lines.filter(({ box }) => isOnSameRow(box, lines[0].box))
+  const inner = lines.at(row.length)
+  if (!inner || !row.some(hasPageNumber)) return []
+  // "350" alone can be the wrapped end of the line above it.
+  const isWrappedText = row.some(
+    ({ box }) =>
+      Math.hypot(box.x - inner.box.x, box.y - inner.box.y) < MAX_LINE_PITCH * inner.box.height,
   )
+  if (isWrappedText) return []
+  // Directly above a list, the words beside a page number are the title.
+  if (isIngredientLike(inner.text)) return row.filter(({ text }) => PAGE_NUMBER_PATTERN.test(text))
+  return row.filter(({ text, box }) => box.height < maxHeight && !parseDetails(text))
+}
+
+function startsRecipe(text: string): boolean {
+  return namesDish(text) || (startsWithAmount(text) && namesFood(text))
 }
 
 /** Returns a packet's nutrition panel: its heading and the lines aligned under it. */
@@ -74,10 +86,6 @@ function findNutritionPanel(sortedLines: PlacedLine[]): PlacedLine[] {
   return panel
 }
 
-function startsRecipe(text: string): boolean {
-  return namesDish(text) || (startsWithAmount(text) && namesFood(text))
-}
-
 /** Removes the facing page, running heads, page numbers and a packet's own small print. */
 export function removeSurroundings(columns: PlacedLine[][], pageWidth: number): PlacedLine[][] {
   const widestColumnWidth = Math.max(...columns.map(getColumnWidth))
@@ -85,10 +93,12 @@ export function removeSurroundings(columns: PlacedLine[][], pageWidth: number): 
     (column) => !isFacingPage(column, widestColumnWidth, pageWidth),
   )
   const lines = sortByRow(pageColumns.flat())
-  const runningRows = [...lines.slice(0, 1), ...lines.slice(-1)]
-    .map((outerLine) => findRunningRow(outerLine, lines))
-    .filter((row) => isSetApart(row, lines))
-  const removedLines = new Set([...runningRows.flat(), ...findNutritionPanel(lines)])
+
+  const removedLines = new Set([
+    ...findRunningRow(lines),
+    ...findRunningRow([...lines].reverse()),
+    ...findNutritionPanel(lines),
+  ])
   return pageColumns.map((column) =>
     column.filter((line) => !removedLines.has(line) && !PACKAGING_PATTERN.test(line.text)),
   )

@@ -38,7 +38,7 @@ const MISREAD_SIGN_PATTERN =
 const USUAL_FRACTION_PATTERN = /^(?:1\/(?:[23468]|16)|2\/3|3\/[48]|[57]\/8)$/
 
 /** A line of a recipe after repair, with the recognised lines that it came from. */
-export interface ScannedLine {
+interface ScannedLine {
   text: string
   sources: RecognizedLine[]
 }

@@ -37,6 +37,7 @@ it.each([
 it.each([
   ["a digit that only the fraction model saw", "_%_ cups", "2½½", 0.99, "2½ cups"],
   ["a digit on which the models differ", "3 cups", "8", 0.99, "3 cups"],
+  ["a sign on which the models differ", "13 cup", "½½", 0.99, "½ cup"],
   ["an uncertain sign", "%_ cup", "¼¼", 0.7, "¼ cup"],
 ])("doubts %s", (_, recognizedRow, numeralRow, confidence, text) => {
   expect(mergeRows(recognizedRow, numeralRow, confidence)).toMatchObject({

@@ -4,6 +4,7 @@ import type { Character } from "./decodeCharacters"
 import type { Numeral, Numerals } from "./decodeNumerals"
 
 const HIGH_CONFIDENCE = 0.9
+const MIN_CONTRADICTION_CONFIDENCE = 0.7
 // The confidence given to a numeral on which the two models differ.
 const UNCONFIRMED = 0
 // In line heights. The recognition model reports a character near, and often before, its glyph.
@@ -54,6 +55,15 @@ function isPartOfSign(character: Character, fraction: Numeral): boolean {
   return isWithin(character, fraction, SIGN_PART_PATTERN.test(character.text) ? SIGN_TOLERANCE : 0)
 }
 
+/** True for a character that may be a whole number, or is a clear digit which the sign lacks. */
+function contradictsSign({ text, position, confidence }: Character, fraction: Numeral): boolean {
+  const isOtherDigit = /\d/.test(text) && !fraction.text.normalize("NFKD").includes(text)
+  return (
+    position < fraction.start - SIGN_TOLERANCE / 2 ||
+    (isOtherDigit && confidence > MIN_CONTRADICTION_CONFIDENCE)
+  )
+}
+
 function replaceWithFraction(
   characters: Character[],
   fraction: Numeral,
@@ -65,27 +75,20 @@ function replaceWithFraction(
   const replaced = characters.filter(
     (character) => isPartOfSign(character, fraction) && !wholeNumber.includes(character),
   )
-  const mayHaveLostWholeNumber = replaced.some(
-    ({ position }) => position < fraction.start - SIGN_TOLERANCE / 2,
-  )
-  return insertNumeral(
-    characters.filter((character) => !replaced.includes(character)),
-    fraction,
-    mayHaveLostWholeNumber ? UNCONFIRMED : fraction.confidence,
-  )
+  const kept = characters.filter((character) => !replaced.includes(character))
+  const isContradicted = replaced.some((character) => contradictsSign(character, fraction))
+  return insertNumeral(kept, fraction, isContradicted ? UNCONFIRMED : fraction.confidence)
 }
 
-/** Supplies a digit of an amount that only the fraction model saw. It counts as doubtful. */
+/** Supplies a digit of an amount that the recognition model missed, or read as "l" or "I". */
 function supplyDigit(characters: Character[], digit: Numeral): Character[] {
   const nearby = characters.filter((character) => isWithin(character, digit, DIGIT_TOLERANCE))
   if (nearby.some(({ text }) => /\d/.test(text))) return characters
   const stroke = digit.text === "1" ? nearby.find(({ text }) => /[Il|!i]/.test(text)) : undefined
-  if (stroke)
-    return insertNumeral(
-      characters.filter((character) => character !== stroke),
-      digit,
-      digit.confidence,
-    )
+  if (stroke) {
+    const others = characters.filter((character) => character !== stroke)
+    return insertNumeral(others, digit, digit.confidence)
+  }
   return nearby.some(isLetter) ? characters : insertNumeral(characters, digit, UNCONFIRMED)
 }
 

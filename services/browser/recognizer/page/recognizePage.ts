@@ -20,7 +20,8 @@ const MAX_DETECTION_SCALE = 1.5
 const MIN_DETECTED_LINE_HEIGHT = 14
 const SMALL_PRINT_MAGNIFICATION = 1.6
 // Upside-down print reads at about 0.3, and upright handwriting at 0.6 to 0.8.
-const MIN_UPRIGHT_CONFIDENCE = 0.7
+const MIN_UPRIGHT_CONFIDENCE = 0.8
+const MIN_CONFIDENCE_GAIN = 0.05
 
 interface RotatedPage {
   page: RecognizedPage
@@ -80,5 +81,5 @@ export async function recognizePage(
   if (outlines.length === 0 || firstConfidence >= MIN_UPRIGHT_CONFIDENCE) return first
 
   const second = await readRotatedPage(bitmap, first.rotation === 0 ? 180 : 270, pool)
-  return getMeanConfidence(second.page) > firstConfidence ? second : first
+  return getMeanConfidence(second.page) > firstConfidence + MIN_CONFIDENCE_GAIN ? second : first
 }

@@ -1,4 +1,5 @@
 import type { Draft } from "../recipe/draft"
+import { MAX_RECIPE_COUNT } from "./archive/limits"
 
 export type SkipReason =
   | "unrecognized"
@@ -38,6 +39,21 @@ export interface DocumentContent {
 
 export function rejectDocument(reason: SkipReason): DocumentContent {
   return { recipes: [], skipped: [{ name: "", reason }] }
+}
+
+export type PartResult = ParsedRecipe | SkippedItem
+
+/** Reads a document that was split into one part for each recipe, unless it has too many parts. */
+export function readParts<Part>(
+  parts: readonly Part[],
+  readPart: (part: Part) => PartResult | PartResult[],
+): DocumentContent {
+  if (parts.length > MAX_RECIPE_COUNT) return rejectDocument("too-large")
+  const results = parts.flatMap(readPart)
+  return {
+    recipes: results.filter((result) => "draft" in result),
+    skipped: results.filter((result) => "reason" in result),
+  }
 }
 
 /** A recipe has one main image, so any further ones are kept as its pages. */

@@ -41,6 +41,8 @@ const MAX_ATTACHMENT_COUNT = 100
  * DOS code page's ¼ and ½ (¬ and an unpaired «) and of its accented letters.
  */
 const MISDECODED_PATTERN = /[\ufffd¬]|«(?![^»]{0,200}»)|\p{L}[‚ƒ„†‡ˆ‰]|\p{Ll}[ŠŒ]/u
+/** Damage that the other app stored, which no decoding can undo: "Â½" for "½". */
+const LOST_CHARACTER_PATTERN = /\ufffd|Â[°¼-¾]|Ã[¡-¿]/
 
 function isUtf8(bytes: Uint8Array): boolean {
   try {
@@ -65,13 +67,20 @@ function findSkipReason(recipe: ParsedRecipe, isLegacyText: boolean): SkipReason
     : undefined
 }
 
+function flagLostCharacters(recipe: ParsedRecipe): ParsedRecipe {
+  const { title, ingredients, steps } = recipe.draft
+  if (![title, ...ingredients, ...steps].some((text) => LOST_CHARACTER_PATTERN.test(text)))
+    return recipe
+  return { ...recipe, draft: { ...recipe.draft, needsReview: true } }
+}
+
 function validateContent(content: DocumentContent, isLegacyText: boolean): DocumentContent {
   const recipes: ParsedRecipe[] = []
   const skipped = [...content.skipped]
   for (const recipe of content.recipes) {
     const reason = findSkipReason(recipe, isLegacyText)
     if (reason) skipped.push({ name: recipe.draft.title, reason })
-    else recipes.push(recipe)
+    else recipes.push(flagLostCharacters(recipe))
   }
   return { recipes, skipped }
 }

@@ -1,74 +1,78 @@
 import type { ImageReader } from "@/kitchen/exchange/documentItems"
-import type { RecipePage } from "@/kitchen/recipe/recipe"
 import { splitIntoBatches } from "@/kitchen/text/splitIntoBatches"
 import { CancelledError, type ReportProgress } from "@/kitchen/text/writeChunk"
 import type { CoreServices } from "../contracts/core"
+import type { ImageImportResult } from "../contracts/images"
 import type { WriteFailure } from "../contracts/storage"
 import type { WriteContext } from "../records/categoryWrites"
 import { type RecipeInput, addRecipes } from "../records/draftWrites"
 import { deleteUnreferencedImages } from "../records/storageCleanup"
+import { type ImageQueue, createImageQueue } from "./createImageQueue"
 import type { ImportCandidate } from "./planImport"
 
 const BATCH_SIZE = 50
 
 type ImportContext = WriteContext & { services: Pick<CoreServices, "images"> }
 
+/** "unreadable" means that the file could no longer be read. */
+type Interruption = WriteFailure | { kind: "cancelled" | "unreadable" }
+
 export interface ImportOutcome {
-  /** "unreadable" means that the file could no longer be read. */
-  kind: "ok" | "cancelled" | "unreadable" | WriteFailure["kind"]
+  kind: "ok" | Interruption["kind"]
   /** The number of candidates, from the first, that were saved. */
   savedCount: number
   /** The saved recipes' images that were corrupt, and so were left out. */
   corruptImageCount: number
 }
 
-class WriteFailureError extends Error {
-  constructor(readonly failure: WriteFailure) {
-    super(`A write failed with "${failure.kind}"`)
+function buildInput(
+  { id, draft, sourceType, readImage, pages }: ImportCandidate,
+  imageResults: ReadonlyMap<ImageReader, ImageImportResult>,
+  createId: () => string,
+): RecipeInput {
+  function getImageRef(reader: ImageReader | undefined): string | undefined {
+    const result = reader && imageResults.get(reader)
+    return result?.kind === "ok" ? result.imageRef : undefined
   }
+  const storedPages = pages.flatMap((page) => {
+    const imageRef = getImageRef(page.readImage)
+    return imageRef ? [{ id: createId(), imageRef, ocrText: page.ocrText }] : []
+  })
+  return { id, draft, sourceType, imageRef: getImageRef(readImage), pages: storedPages }
 }
 
-/** The images of the batch that is being saved. */
-interface BatchImages {
-  imageRefs: string[]
-  corruptCount: number
-}
-
-async function storeImage(
-  { services }: ImportContext,
-  readImage: ImageReader,
-  batchImages: BatchImages,
-): Promise<string | undefined> {
-  const bytes = await readImage()
-  const result = bytes && (await services.images.importImage({ bytes }))
-  if (!result || result.kind === "unreadable-image") {
-    batchImages.corruptCount += 1
-    return undefined
-  }
-  if (result.kind !== "ok") throw new WriteFailureError(result)
-  batchImages.imageRefs.push(result.imageRef)
-  return result.imageRef
-}
-
-async function prepareInput(
+async function saveBatch(
   context: ImportContext,
-  candidate: ImportCandidate,
-  batchImages: BatchImages,
-): Promise<RecipeInput> {
-  const { id, draft, sourceType, readImage } = candidate
-  const imageRef = readImage && (await storeImage(context, readImage, batchImages))
-  const pages: RecipePage[] = []
-  for (const page of candidate.pages) {
-    const pageRef = await storeImage(context, page.readImage, batchImages)
-    if (!pageRef) continue
-    pages.push({ id: context.services.system.createId(), imageRef: pageRef, ocrText: page.ocrText })
+  batch: readonly ImportCandidate[],
+  imageQueue: ImageQueue,
+  reportIndex: (index: number) => Promise<void>,
+): Promise<{ kind: "ok"; corruptImageCount: number } | WriteFailure> {
+  for (const [index, candidate] of batch.entries()) {
+    await reportIndex(index)
+    for (const { readImage } of [candidate, ...candidate.pages]) {
+      if (readImage) await imageQueue.addImage(readImage)
+    }
   }
-  return { id, draft, sourceType, imageRef, pages }
+  const imageResults = await imageQueue.flushImages()
+  let corruptImageCount = 0
+  for (const result of imageResults.values()) {
+    if (result.kind === "unreadable-image") corruptImageCount += 1
+    else if (result.kind !== "ok") return result
+  }
+  const { createId } = context.services.system
+  const inputs = batch.map((candidate) => buildInput(candidate, imageResults, createId))
+  const result = await addRecipes(context, inputs)
+  return result.kind === "ok" ? { kind: "ok", corruptImageCount } : result
 }
 
-function classifyError(error: unknown): ImportOutcome["kind"] {
-  if (error instanceof CancelledError) return "cancelled"
-  return error instanceof WriteFailureError ? error.failure.kind : "unreadable"
+async function discardImages({ services }: ImportContext, imageQueue: ImageQueue): Promise<void> {
+  const results = [...(await imageQueue.flushImages()).values()]
+  const imageRefs = results.flatMap((result) => (result.kind === "ok" ? result.imageRef : []))
+  await deleteUnreferencedImages(services, imageRefs)
+}
+
+function classifyError(error: unknown): Interruption {
+  return { kind: error instanceof CancelledError ? "cancelled" : "unreadable" }
 }
 
 /**
@@ -80,24 +84,19 @@ export async function saveImport(
   candidates: readonly ImportCandidate[],
   reportProgress: ReportProgress,
 ): Promise<ImportOutcome> {
-  let savedCount = 0
-  let corruptImageCount = 0
+  const outcome: ImportOutcome = { kind: "ok", savedCount: 0, corruptImageCount: 0 }
+  const reportIndex = (index: number): Promise<void> =>
+    reportProgress((outcome.savedCount + index) / candidates.length)
+
   for (const batch of splitIntoBatches(candidates, BATCH_SIZE)) {
-    const batchImages: BatchImages = { imageRefs: [], corruptCount: 0 }
-    try {
-      const inputs: RecipeInput[] = []
-      for (const candidate of batch) {
-        await reportProgress((savedCount + inputs.length) / candidates.length)
-        inputs.push(await prepareInput(context, candidate, batchImages))
-      }
-      const result = await addRecipes(context, inputs)
-      if (result.kind !== "ok") throw new WriteFailureError(result)
-    } catch (error) {
-      await deleteUnreferencedImages(context.services, batchImages.imageRefs).catch(console.error)
-      return { kind: classifyError(error), savedCount, corruptImageCount }
+    const imageQueue = createImageQueue(context.services.images)
+    const result = await saveBatch(context, batch, imageQueue, reportIndex).catch(classifyError)
+    if (result.kind !== "ok") {
+      await discardImages(context, imageQueue).catch(console.error)
+      return { ...outcome, kind: result.kind }
     }
-    savedCount += batch.length
-    corruptImageCount += batchImages.corruptCount
+    outcome.savedCount += batch.length
+    outcome.corruptImageCount += result.corruptImageCount
   }
-  return { kind: "ok", savedCount, corruptImageCount }
+  return outcome
 }

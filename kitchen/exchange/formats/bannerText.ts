@@ -1,3 +1,4 @@
+import { readParts } from "../parsedRecipe"
 import { groupLines, splitColumnLines } from "./fixedWidthText"
 import { MASTERCOOK_BANNER_PATTERN, readMasterCookRecipe } from "./masterCookText"
 import { MEAL_MASTER_BANNER_PATTERN, readMealMasterRecipe } from "./mealMaster"
@@ -11,12 +12,11 @@ function hasBanner(text: string): boolean {
 export const bannerTextFormat: TextFormat = {
   isMatch: hasBanner,
   readContent(text) {
-    const recipes = groupLines(splitColumnLines(text), hasBanner).map((section) =>
+    return readParts(groupLines(splitColumnLines(text), hasBanner), (section) =>
       MEAL_MASTER_BANNER_PATTERN.test(section[0])
         ? readMealMasterRecipe(section)
         : readMasterCookRecipe(section),
     )
-    return { recipes, skipped: [] }
   },
   decodeLegacyText: decodeWindowsText,
 }

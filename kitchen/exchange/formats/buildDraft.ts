@@ -7,6 +7,7 @@ import { getSectionKind } from "../../reading/text/sectionLabels"
 import { stripMarkdown } from "../../reading/text/stripMarkup"
 import type { Draft } from "../../recipe/draft"
 import { getSourceHost } from "../../recipe/getSourceHost"
+import { MAX_RECIPE_TEXT_LENGTH } from "../../recipe/limits"
 import { formatHeading, isHeading } from "../../recipe/sections"
 
 const TIME_LABELS = { prepTime: "Prep time", cookTime: "Cook time", totalTime: "Total time" }
@@ -49,6 +50,8 @@ function listPlainLines(texts: readonly string[]): string[] {
 
 /** `cleanLines` drops a leading label such as "Preparation". Here a person typed it, so it stays. */
 function readList(texts: readonly string[], cleanLines: (lines: string[]) => string[]): string[] {
+  // The recipe will be skipped as too long, so no time is spent on its lines.
+  if (texts.join("").length > MAX_RECIPE_TEXT_LENGTH) return [...texts]
   const lines = listPlainLines(texts)
   if (lines.length < 2 || !getSectionKind(lines[0])) return cleanLines(lines)
   return [formatHeading(lines[0].replace(/\.$/, "")), ...cleanLines(lines.slice(1))]

@@ -1,7 +1,6 @@
 import { normalizeDecimals } from "../../amounts/normalizeDecimals"
 import { findUnit } from "../../amounts/units"
 import { formatHeading } from "../../recipe/sections"
-import { isNumber } from "../../records/guards"
 import { type ParsedRecipe, attachImages } from "../parsedRecipe"
 import { buildDraft } from "./buildDraft"
 import { formatIngredient } from "./formatIngredient"
@@ -33,7 +32,7 @@ const UNITS_BY_QUANTITY_TYPE = new Map(
 )
 
 function readOrderedRows(value: unknown): JsonObject[] {
-  const getOrder = ({ order }: JsonObject): number => (isNumber(order) ? order : 0)
+  const getOrder = ({ order }: JsonObject): number => Number(readString(order)) || 0
   return readObjects(value).sort((first, second) => getOrder(first) - getOrder(second))
 }
 

@@ -1,7 +1,7 @@
 import { extractLines, extractText, extractTextLines } from "../../reading/html/extractText"
 import { findElements, hasClass } from "../../reading/html/findElements"
 import { type HtmlElement, parseHtml } from "../../reading/html/parseHtml"
-import { type DocumentContent, attachImages, locateImages } from "../parsedRecipe"
+import { type DocumentContent, attachImages, locateImages, readParts } from "../parsedRecipe"
 import { type ExportedFields, buildDraft } from "./buildDraft"
 
 export function findProperties(root: HtmlElement, name: string): HtmlElement[] {
@@ -33,10 +33,9 @@ export function readRecipeElements(
   readFields: (element: HtmlElement) => ExportedFields,
 ): DocumentContent {
   const elements = findElements(parseHtml(html), (element) => hasClass(element, className))
-  const recipes = elements.map((element) => {
+  return readParts(elements, (element) => {
     const images = findElements(element, ({ tagName }) => tagName === "img")
     const locations = locateImages(images.map(({ attributes }) => attributes.src))
     return attachImages(buildDraft(readFields(element)), locations)
   })
-  return { recipes, skipped: [] }
 }

@@ -15,9 +15,14 @@ function readSectionHeading(line: string): string | undefined {
     : undefined
 }
 
+/** A row that was edited by hand. Steps are indented by two columns at most. */
+function isMisalignedRow(line: string): boolean {
+  return /^ {3,}\d+[ /]/.test(line) && isIngredientLike(line)
+}
+
 /** Counts the lines from the start of `block` to its last ingredient row. */
 function countAlignedRows(block: readonly string[]): number {
-  const matches = block.map(isAlignedRow)
+  const matches = block.map((line) => isAlignedRow(line) || isMisalignedRow(line))
   const rowCount = matches.lastIndexOf(true) + 1
   return matches.filter(Boolean).length * 2 > rowCount ? rowCount : 0
 }
@@ -28,7 +33,8 @@ function countUnalignedRows(block: readonly string[]): number {
 }
 
 function readBody(lines: readonly string[]): Pick<ExportedFields, "ingredients" | "steps"> {
-  const countRows = lines.some(hasAlignedAmount) ? countAlignedRows : countUnalignedRows
+  const hasColumns = lines.some((line) => line.startsWith(" ") && isAlignedRow(line))
+  const countRows = hasColumns ? countAlignedRows : countUnalignedRows
   const blocks = listBlocks(
     lines.flatMap((line) => (readSectionHeading(line) ? ["", line, ""] : line)),
   )
@@ -42,8 +48,9 @@ function readBody(lines: readonly string[]): Pick<ExportedFields, "ingredients" 
       headings.push(formatHeading(heading))
       continue
     }
-    // Below the first step, a block with no amounts is indented prose.
-    const canHoldRows = stepGroups.length === 0 || block.some(hasAlignedAmount)
+    // Below the first step, a block with no heading and no amounts is indented prose.
+    const canHoldRows =
+      stepGroups.length === 0 || headings.length > 0 || block.some(hasAlignedAmount)
     const rowCount = canHoldRows ? countRows(block) : 0
     if (rowCount > 0) {
       ingredientGroups.push(headings, readIngredientRows(block.slice(0, rowCount)))

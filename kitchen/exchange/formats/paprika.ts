@@ -41,7 +41,7 @@ export function readPaprikaRecipe(recipe: JsonObject): ParsedRecipe | undefined 
     cookTime: readString(recipe.cook_time),
     totalTime: readString(recipe.total_time),
     categoryNames: readStrings(recipe.categories),
-    isFavorite: Boolean(recipe.on_favorites),
+    isFavorite: recipe.on_favorites === true || readString(recipe.on_favorites) === "1",
   })
   return attachImages(draft, listImages(recipe))
 }

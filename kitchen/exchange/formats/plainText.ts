@@ -1,21 +1,31 @@
 import { LINE_BREAK_PATTERN, tidyLine } from "../../reading/cleanLines"
+import { isComponentHeading } from "../../reading/photo/layout/findTitles"
 import { classifyLine } from "../../reading/text/classifyLine"
 import { parseDetails } from "../../reading/text/parseDetails"
 import { readText } from "../../reading/text/readText"
 import { getSectionKind } from "../../reading/text/sectionLabels"
 import { MAX_RECIPE_TEXT_LENGTH } from "../../recipe/limits"
-import type { DocumentContent } from "../parsedRecipe"
+import { type PartResult, readParts } from "../parsedRecipe"
 import type { TextFormat } from "./textFormat"
 
-/** Binary data, XML, rich text, and e-mail or web archives in a transfer encoding. */
-const OTHER_FORMAT_PATTERN = /\u0000|^\s*(?:<\?xml|\{\\rtf)|\nContent-Transfer-Encoding: ?[qb]/i
+const OTHER_FORMAT_PATTERNS = [
+  /\0[^\0]{1,32}\0/, // Binary data.
+  /^\s*(?:<\?xml|\{\\rtf)/,
+  /\{\s{0,20}"[@\w]{1,40}": ?["[{\d]/, // JSON among other text.
+  /\nContent-Transfer-Encoding: ?[qb]/i, // An e-mail or web archive, with its accents escaped.
+]
 const SEPARATOR_PATTERN = /^(?:[-=*_~]{3,}$|# |title:)/i
+
+/** "Icing" names a part of the recipe above it, whereas "Tomato Sauce" may stand alone. */
+function isTitle(line: string): boolean {
+  const namesComponent = !line.includes(" ") && isComponentHeading(line)
+  if (namesComponent || getSectionKind(line) || parseDetails(line)) return false
+  return ["food", "phrase"].includes(classifyLine(line))
+}
 
 /** Finds where the next recipe starts, in the lines between a method and an ingredients label. */
 function findRecipeStart(lines: readonly string[]): number {
   const followsBlankLine = (index: number): boolean => lines[index - 1] === ""
-  const isTitle = (line: string): boolean =>
-    ["food", "phrase"].includes(classifyLine(line)) && !getSectionKind(line) && !parseDetails(line)
   const titleIndex = lines
     .map((line, index) => followsBlankLine(index) && isTitle(line))
     .lastIndexOf(true)
@@ -44,17 +54,14 @@ function splitRecipes(text: string): string[] {
   )
 }
 
+function readRecipe(text: string): PartResult {
+  if (text.length > MAX_RECIPE_TEXT_LENGTH) return { name: "", reason: "too-long" }
+  const draft = readText(text)
+  // The structure is inferred, and no Editor opens during an import.
+  return draft ? { draft: { ...draft, needsReview: true } } : { name: "", reason: "unrecognized" }
+}
+
 export const plainTextFormat: TextFormat = {
-  isMatch: (text) => !OTHER_FORMAT_PATTERN.test(text),
-  readContent(text) {
-    const content: DocumentContent = { recipes: [], skipped: [] }
-    for (const recipeText of splitRecipes(text)) {
-      const isTooLong = recipeText.length > MAX_RECIPE_TEXT_LENGTH
-      const draft = isTooLong ? undefined : readText(recipeText)
-      // The structure is inferred, and no Editor opens on the way in.
-      if (draft) content.recipes.push({ draft: { ...draft, needsReview: true } })
-      else content.skipped.push({ name: "", reason: isTooLong ? "too-long" : "unrecognized" })
-    }
-    return content
-  },
+  isMatch: (text) => !OTHER_FORMAT_PATTERNS.some((pattern) => pattern.test(text)),
+  readContent: (text) => readParts(splitRecipes(text), readRecipe),
 }

@@ -4,8 +4,8 @@ import { createStore, type StoreApi } from "zustand"
 import type { AppContext } from "./appContext"
 import { createNoticeStore } from "./noticeStore"
 
-/** A recipe that was never opened in Cook Mode has no Finish to clear its size and ticks. */
-const UNSTARTED_PROGRESS_LIFETIME_MS = 24 * 60 * 60 * 1000
+/** Since the last change. Without it, dishes that are left without Finish would pile up. */
+const PROGRESS_LIFETIME_MS = 4 * 24 * 60 * 60 * 1000
 
 export interface CookingProgress {
   scaleFactor: number
@@ -22,7 +22,7 @@ type ProgressByRecipeId = Record<string, CookingProgress | undefined>
 export interface CookingProgressState {
   progressByRecipeId: ProgressByRecipeId
   load(): Promise<void>
-  /** Does nothing where the recipe is being cooked already. */
+  /** Keeps the step where the recipe is being cooked already. */
   startCooking(recipeId: string): Promise<void>
   updateProgress(recipeId: string, changes: Partial<CookingProgress>): Promise<void>
   clearProgress(recipeId: string): Promise<void>
@@ -54,8 +54,8 @@ function parseProgress(
   const progressByRecipeId: ProgressByRecipeId = {}
   for (const [recipeId, progress] of Object.entries(stored)) {
     if (!isCookingProgress(progress)) continue
-    const isRecent = currentTime - progress.updateTime < UNSTARTED_PROGRESS_LIFETIME_MS
-    if (isRecent || progress.stepIndex !== undefined) progressByRecipeId[recipeId] = progress
+    const isRecent = currentTime - progress.updateTime < PROGRESS_LIFETIME_MS
+    if (isRecent) progressByRecipeId[recipeId] = progress
   }
   return progressByRecipeId
 }
@@ -82,9 +82,9 @@ export function createCookingProgressStore(context: AppContext): StoreApi<Cookin
     return {
       progressByRecipeId: {},
       load: async () => applyStored(await storedProgress.load()),
-      async startCooking(recipeId) {
-        if (get().progressByRecipeId[recipeId]?.stepIndex !== undefined) return
-        await get().updateProgress(recipeId, { stepIndex: 0 })
+      startCooking(recipeId) {
+        const stepIndex = get().progressByRecipeId[recipeId]?.stepIndex ?? 0
+        return get().updateProgress(recipeId, { stepIndex })
       },
       updateProgress(recipeId, changes) {
         const current = get().progressByRecipeId[recipeId] ?? INITIAL_PROGRESS

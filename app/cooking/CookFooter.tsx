@@ -5,7 +5,7 @@ import { t } from "@/i18n"
 import { defineStyle, useTheme } from "@/theme"
 import type { ReactElement } from "react"
 import { View, type ViewStyle } from "react-native"
-import { ToolbarTheme } from "./ToolbarTheme"
+import { ToolbarTheme } from "./cookThemes"
 import { $cookColumn, useHasSingleRowBars } from "./cookLayout"
 import type { Dish } from "./useDishes"
 
@@ -24,13 +24,14 @@ export function CookFooter(props: CookFooterProps): ReactElement {
   const stepNumber = stepIndex + 1
   const isLastStep = stepNumber >= stepCount
 
-  const statusRow = (
+  const hasIngredients = recipe.ingredients.length > 0
+  const statusRow = (stepCount > 0 || hasIngredients) && (
     <ToolbarTheme>
       <Row style={$statusRow}>
         {stepCount > 0 && (
           <LiveText variant="heading">{t("cooking.position", { stepNumber, stepCount })}</LiveText>
         )}
-        {recipe.ingredients.length > 0 && (
+        {hasIngredients && (
           <Button
             variant="plain"
             icon="chevron-up"

@@ -20,7 +20,7 @@ export function CookHeader({ stepText, children }: CookHeaderProps): ReactElemen
   const isSingleRow = useHasSingleRowBars()
   const readAloud = useReadAloud(stepText)
   return (
-    <View style={[$cookColumn(theme), $header(theme)]}>
+    <View style={[$cookColumn(theme), isSingleRow ? $singleRowHeader(theme) : $header(theme)]}>
       <Row gap={isSingleRow ? "lg" : "xxxs"} style={$buttons(theme)}>
         <Button
           variant="plain"
@@ -45,5 +45,7 @@ export function CookHeader({ stepText, children }: CookHeaderProps): ReactElemen
 }
 
 const $header = defineStyle(({ spacing }) => ({ paddingVertical: spacing.xxs }))
+
+const $singleRowHeader = defineStyle(({ spacing }) => ({ paddingVertical: spacing.xs }))
 
 const $buttons = defineStyle(({ spacing }) => ({ marginHorizontal: -spacing.xs }))

@@ -16,12 +16,12 @@ import { IngredientsSheet } from "./IngredientsSheet"
 import { StepPage } from "./StepPage"
 import { StepPager } from "./StepPager"
 import { StepScrollView } from "./StepScrollView"
-import { ToolbarTheme } from "./ToolbarTheme"
+import { CookModeTheme, ToolbarTheme } from "./cookThemes"
 import { useCookSession } from "./useCookSession"
 
 function DishView({ recipe }: { recipe: Recipe }): ReactElement {
   const theme = useTheme()
-  const { dish, activeRecipes, goToStep, switchDish, finishDish, discardDish } =
+  const { dish, mealRecipes, goToStep, switchDish, finishDish, discardDish } =
     useCookSession(recipe)
   const steps = useMemo(() => listCookingSteps(listRawIngredients(recipe), recipe.steps), [recipe])
   const [isSheetOpen, setIsSheetOpen] = useState(false)
@@ -30,7 +30,7 @@ function DishView({ recipe }: { recipe: Recipe }): ReactElement {
     <View style={$screen(theme)}>
       <ToolbarTheme>
         <CookHeader stepText={steps.at(dish.stepIndex)?.text}>
-          <DishTabs recipes={activeRecipes} currentRecipe={recipe} onSelect={switchDish} />
+          <DishTabs recipes={mealRecipes} currentRecipe={recipe} onSelect={switchDish} />
         </CookHeader>
       </ToolbarTheme>
       {steps.length > 0 ? (
@@ -69,7 +69,12 @@ function DishView({ recipe }: { recipe: Recipe }): ReactElement {
 
 export function CookScreen({ route }: RouteProps<"Cook">): ReactElement {
   const recipe = useRecipe(route.params.id)
-  return recipe ? <DishView recipe={recipe} /> : <MissingRecipeScreen />
+  if (!recipe) return <MissingRecipeScreen />
+  return (
+    <CookModeTheme>
+      <DishView recipe={recipe} />
+    </CookModeTheme>
+  )
 }
 
 const $screen = defineStyle(({ colors }) => ({ flex: 1, backgroundColor: colors.page }))

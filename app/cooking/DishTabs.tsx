@@ -3,6 +3,7 @@ import { ScreenTitle } from "@/components/ScreenTitle"
 import { Text } from "@/components/Text"
 import { Touchable } from "@/components/Touchable"
 import { t } from "@/i18n"
+import { shortenTitle } from "@/kitchen/cooking/shortenTitle"
 import type { Recipe } from "@/kitchen/recipe/recipe"
 import { defineStyle, useTheme } from "@/theme"
 import type { ReactElement } from "react"
@@ -14,7 +15,7 @@ interface DishTabsProps {
   onSelect: (recipeId: string) => void
 }
 
-/** The screen's title, among a button for each other dish in progress. */
+/** The screen's title, among a button for each other dish of the meal. */
 export function DishTabs({ recipes, currentRecipe, onSelect }: DishTabsProps): ReactElement {
   const theme = useTheme()
   if (recipes.length < 2) {
@@ -28,7 +29,7 @@ export function DishTabs({ recipes, currentRecipe, onSelect }: DishTabsProps): R
           <View key={id} style={[$tab(theme), $currentTab(theme)]}>
             <ScreenTitle
               {...labelProps}
-              title={title}
+              title={shortenTitle(title)}
               color="accent"
               style={$currentLabel(theme)}
             />
@@ -40,7 +41,7 @@ export function DishTabs({ recipes, currentRecipe, onSelect }: DishTabsProps): R
             onPress={() => onSelect(id)}
             style={$tab(theme)}
           >
-            <Text {...labelProps}>{title}</Text>
+            <Text {...labelProps}>{shortenTitle(title)}</Text>
           </Touchable>
         ),
       )}

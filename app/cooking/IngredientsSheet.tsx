@@ -12,7 +12,7 @@ import { countExpiredTimers, createTimerStore } from "@/stores/timerStore"
 import { defineStyle, useTheme } from "@/theme"
 import { type ReactElement, useEffect } from "react"
 import { ScrollView, View } from "react-native"
-import { ToolbarTheme } from "./ToolbarTheme"
+import { ToolbarTheme } from "./cookThemes"
 
 interface IngredientsSheetProps {
   recipe: Recipe

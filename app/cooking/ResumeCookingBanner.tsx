@@ -1,12 +1,11 @@
-import { ActionRow } from "@/components/ActionRow"
 import { Button } from "@/components/Button"
-import { Row } from "@/components/Flex"
-import { Panel, Separator } from "@/components/Panel"
+import { Column, Row } from "@/components/Flex"
+import { Text } from "@/components/Text"
+import { Touchable } from "@/components/Touchable"
 import { useAppNavigation } from "@/hooks/useAppNavigation"
 import { t } from "@/i18n"
 import { defineStyle, useTheme } from "@/theme"
-import { Fragment, type ReactElement } from "react"
-import { View } from "react-native"
+import type { ReactElement } from "react"
 import { type Dish, useDiscardDish, useDishes } from "./useDishes"
 
 function DishRow({ dish: { recipe, stepIndex, stepCount } }: { dish: Dish }): ReactElement {
@@ -14,17 +13,16 @@ function DishRow({ dish: { recipe, stepIndex, stepCount } }: { dish: Dish }): Re
   const navigation = useAppNavigation()
   const discardDish = useDiscardDish()
   const { id, title } = recipe
-  const position = t("cooking.dishes.position", { stepNumber: stepIndex + 1, stepCount })
   return (
-    <Row wraps gap="xs">
-      <View style={$resume(theme)}>
-        <ActionRow
-          icon="flame-outline"
-          label={t("cooking.dishes.resume", { title })}
-          help={stepCount > 0 ? position : undefined}
-          onPress={() => navigation.navigate("Cook", { id })}
-        />
-      </View>
+    <Row wraps gap="xxs">
+      <Touchable onPress={() => navigation.navigate("Cook", { id })} style={$resumeButton(theme)}>
+        <Text variant="bodyBold">{t("cooking.dishes.resume", { title })}</Text>
+        {stepCount > 0 && (
+          <Text variant="small" color="textMuted">
+            {t("cooking.dishes.position", { stepNumber: stepIndex + 1, stepCount })}
+          </Text>
+        )}
+      </Touchable>
       <Button
         variant="plain"
         label={t("cooking.dishes.discard")}
@@ -36,22 +34,34 @@ function DishRow({ dish: { recipe, stepIndex, stepCount } }: { dish: Dish }): Re
 }
 
 export function ResumeCookingBanner(): ReactElement | null {
+  const theme = useTheme()
   const dishes = useDishes()
   if (dishes.length === 0) return null
   return (
-    <Panel gap="xs">
-      {dishes.map((dish, index) => (
-        <Fragment key={dish.recipe.id}>
-          {index > 0 && <Separator />}
-          <DishRow dish={dish} />
-        </Fragment>
+    <Column gap="xs" style={$banner(theme)}>
+      {dishes.map((dish) => (
+        <DishRow key={dish.recipe.id} dish={dish} />
       ))}
-    </Panel>
+    </Column>
   )
 }
 
-const $resume = defineStyle(({ textScale }) => ({
+const $banner = defineStyle(({ colors, spacing, radii }) => ({
+  padding: spacing.xs,
+  borderRadius: radii.card,
+  backgroundColor: colors.band,
+}))
+
+const $resumeButton = defineStyle(({ colors, spacing, radii, controlHeight, textScale }) => ({
   flexGrow: 1,
   flexShrink: 1,
   flexBasis: 190 * textScale,
+  justifyContent: "center",
+  minHeight: controlHeight,
+  paddingHorizontal: spacing.sm,
+  paddingVertical: spacing.xs,
+  borderRadius: radii.control,
+  borderWidth: 1,
+  borderColor: colors.outline,
+  backgroundColor: colors.card,
 }))

@@ -38,7 +38,11 @@ export function StepPage({ recipe, step, stepIndex }: StepPageProps): ReactEleme
           </Text>
         ) : null}
         <StepText variant="cook" text={step.text} />
-        {scaleFactor !== 1 && <Text color="textMuted">{t("recipe.scale.stepsNote")}</Text>}
+        {scaleFactor !== 1 && (
+          <Text variant="small" color="textMuted">
+            {t("recipe.scale.stepsNote")}
+          </Text>
+        )}
       </Column>
       {step.timers.map(({ seconds }) => (
         <StartTimerButton

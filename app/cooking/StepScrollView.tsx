@@ -1,15 +1,17 @@
-import { Chip } from "@/components/Chip"
+import { Button } from "@/components/Button"
 import { useReducedMotion } from "@/hooks/useReducedMotion"
 import { t } from "@/i18n"
 import { defineStyle, useTheme } from "@/theme"
 import { type ReactElement, type ReactNode, useRef, useState } from "react"
 import { Platform, ScrollView, View, type ViewStyle } from "react-native"
-import { ToolbarTheme } from "./ToolbarTheme"
+import { ToolbarTheme } from "./cookThemes"
 import { $cookColumn } from "./cookLayout"
 
-/** Less than the whole viewport, so that the lines that the button covered come into view. */
-const SCROLL_FRACTION = 0.65
+/** Of the height above the button. The overlap repeats the line that the button cut. */
+const SCROLL_FRACTION = 0.8
 const BOTTOM_PADDING = 32
+/** In a shorter viewport, as on a phone in landscape, the button would cover most of the step. */
+const MIN_VIEWPORT_HEIGHT_FOR_BUTTON = 240
 
 /** Scrolls a long step, with a button for as long as some of it is out of view below. */
 export function StepScrollView({ children }: { children: ReactNode }): ReactElement {
@@ -22,7 +24,8 @@ export function StepScrollView({ children }: { children: ReactNode }): ReactElem
   const hasContentBelow = contentHeight - scrollOffset - viewportHeight > BOTTOM_PADDING
 
   function scrollDown(): void {
-    const y = scrollOffset + viewportHeight * SCROLL_FRACTION
+    const visibleHeight = viewportHeight - theme.controlHeight
+    const y = scrollOffset + visibleHeight * SCROLL_FRACTION
     scrollView.current?.scrollTo({ y, animated: !prefersReducedMotion })
   }
 
@@ -39,17 +42,16 @@ export function StepScrollView({ children }: { children: ReactNode }): ReactElem
       >
         {children}
       </ScrollView>
-      {hasContentBelow && (
-        <View style={$scrollButton(theme)}>
-          <ToolbarTheme>
-            <Chip
-              icon="arrow-down"
-              label={t("cooking.moreBelow")}
-              aria-label={t("cooking.moreBelowLabel")}
-              onPress={scrollDown}
-            />
-          </ToolbarTheme>
-        </View>
+      {hasContentBelow && viewportHeight >= MIN_VIEWPORT_HEIGHT_FOR_BUTTON && (
+        <ToolbarTheme>
+          <Button
+            variant="plain"
+            icon="arrow-down"
+            label={t("cooking.moreBelow")}
+            onPress={scrollDown}
+            style={$scrollButton(theme)}
+          />
+        </ToolbarTheme>
       )}
     </View>
   )
@@ -66,10 +68,10 @@ const $content = defineStyle(({ spacing }) => ({
   paddingBottom: BOTTOM_PADDING,
 }))
 
-const $scrollButton = defineStyle((theme) => ({
-  ...$cookColumn(theme),
+const $scrollButton = defineStyle(({ colors }) => ({
   position: "absolute",
-  bottom: theme.spacing.xs,
-  alignItems: "flex-end",
-  pointerEvents: "box-none",
+  bottom: 0,
+  width: "100%",
+  borderRadius: 0,
+  backgroundColor: colors.band,
 }))

@@ -4,17 +4,18 @@ import { useAppNavigation } from "@/hooks/useAppNavigation"
 import { useAsyncAction } from "@/hooks/useAsyncAction"
 import { useNotices } from "@/hooks/useNotices"
 import { t } from "@/i18n"
+import { selectMealDishes } from "@/kitchen/cooking/selectMealDishes"
 import type { Recipe } from "@/kitchen/recipe/recipe"
 import { markRecipeCooked } from "@/services/records/recipeWrites"
-import { createCookingProgressStore } from "@/stores/cookingProgressStore"
+import { INITIAL_PROGRESS, createCookingProgressStore } from "@/stores/cookingProgressStore"
 import { useFocusEffect } from "@react-navigation/native"
 import { useCallback, useLayoutEffect } from "react"
 import { type Dish, createDish, useDiscardDish, useDishes } from "./useDishes"
 
 export interface CookSession {
   dish: Dish
-  /** The recipe of every dish in progress, this one included. */
-  activeRecipes: Recipe[]
+  /** The recipes that are being cooked together, this one included. */
+  mealRecipes: Recipe[]
   goToStep(stepIndex: number): void
   switchDish(recipeId: string): void
   finishDish(): Promise<void>
@@ -32,6 +33,7 @@ export function useCookSession(recipe: Recipe): CookSession {
   )
   const discardDish = useDiscardDish()
   const dishes = useDishes()
+  const mealRecipes = selectMealDishes(dishes).map((dish) => dish.recipe)
 
   useLayoutEffect(() => void startCooking(recipe.id), [recipe.id, startCooking])
   useFocusEffect(useCallback(() => services.wakeLock.acquire(), [services]))
@@ -42,8 +44,8 @@ export function useCookSession(recipe: Recipe): CookSession {
 
   /** Moves to another dish, or out of Cook Mode after the last one. */
   function leaveDish(): void {
-    const otherDish = dishes.find((dish) => dish.recipe.id !== recipe.id)
-    if (otherDish) switchDish(otherDish.recipe.id)
+    const otherRecipe = mealRecipes.find(({ id }) => id !== recipe.id)
+    if (otherRecipe) switchDish(otherRecipe.id)
     else navigation.goBack()
   }
 
@@ -56,8 +58,9 @@ export function useCookSession(recipe: Recipe): CookSession {
   })
 
   return {
-    dish: dishes.find((dish) => dish.recipe.id === recipe.id) ?? createDish(recipe, 0),
-    activeRecipes: dishes.map((dish) => dish.recipe),
+    dish:
+      dishes.find((dish) => dish.recipe.id === recipe.id) ?? createDish(recipe, INITIAL_PROGRESS),
+    mealRecipes,
     goToStep(stepIndex) {
       services.haptics.playTap()
       void updateProgress(recipe.id, { stepIndex })

@@ -3,7 +3,7 @@ import { useNotices } from "@/hooks/useNotices"
 import { t } from "@/i18n"
 import type { Recipe } from "@/kitchen/recipe/recipe"
 import { listContentLines } from "@/kitchen/recipe/sections"
-import { createCookingProgressStore } from "@/stores/cookingProgressStore"
+import { type CookingProgress, createCookingProgressStore } from "@/stores/cookingProgressStore"
 import { createLibraryStore } from "@/stores/libraryStore"
 
 /** A recipe that is being cooked. */
@@ -12,12 +12,18 @@ export interface Dish {
   stepIndex: number
   /** 0 for a recipe that is kept as a picture. */
   stepCount: number
+  updateTime: number
 }
 
 /** Clamps `stepIndex`, because an edit may have removed steps since it was stored. */
-export function createDish(recipe: Recipe, stepIndex: number): Dish {
+export function createDish(recipe: Recipe, { stepIndex = 0, updateTime }: CookingProgress): Dish {
   const stepCount = listContentLines(recipe.steps).length
-  return { recipe, stepCount, stepIndex: Math.max(0, Math.min(stepIndex, stepCount - 1)) }
+  return {
+    recipe,
+    stepCount,
+    updateTime,
+    stepIndex: Math.max(0, Math.min(stepIndex, stepCount - 1)),
+  }
 }
 
 /** Every dish in progress, in an order that cooking does not change. */
@@ -29,7 +35,7 @@ export function useDishes(): Dish[] {
   )
   return Object.entries(progressByRecipeId).flatMap(([recipeId, progress]) => {
     const recipe = recipesById.get(recipeId)
-    return recipe && progress?.stepIndex !== undefined ? createDish(recipe, progress.stepIndex) : []
+    return recipe && progress?.stepIndex !== undefined ? createDish(recipe, progress) : []
   })
 }
 

@@ -5,6 +5,7 @@ import { Touchable } from "@/components/Touchable"
 import { useLayout } from "@/hooks/useLayout"
 import { t } from "@/i18n"
 import { formatCountdown } from "@/i18n/formatTimer"
+import { shortenTitle } from "@/kitchen/cooking/shortenTitle"
 import { type CookingTimer, getRemainingSeconds } from "@/kitchen/cooking/timer"
 import { defineStyle, useTheme } from "@/theme"
 import type { ReactElement } from "react"
@@ -39,7 +40,7 @@ export function CountdownStrip({
             <View aria-hidden style={isSingleLine ? $line(theme) : $stack}>
               {isSingleLine && <Icon name="timer-outline" />}
               <Text variant={isSingleLine ? "body" : "small"} numberOfLines={1}>
-                {timer.title}
+                {isSingleLine ? timer.title : shortenTitle(timer.title)}
               </Text>
               <Countdown variant={isSingleLine ? "amount" : "bodyBold"} seconds={seconds} />
             </View>

@@ -18,7 +18,6 @@ interface ExpiredTimerAlertProps {
 
 export function ExpiredTimerAlert({ timer, currentTime }: ExpiredTimerAlertProps): ReactElement {
   const theme = useTheme()
-  const origin = formatTimerOrigin(timer)
   const overdueMinutes = Math.floor((currentTime - timer.endTime) / 60_000)
   return (
     <Row wraps gap="xs" style={$alert(theme)}>
@@ -30,8 +29,11 @@ export function ExpiredTimerAlert({ timer, currentTime }: ExpiredTimerAlertProps
           </LiveText>
           <Text variant="small" color="warning">
             {overdueMinutes > 0
-              ? t("cooking.timers.overdue", { origin, duration: formatDuration(overdueMinutes) })
-              : origin}
+              ? t("cooking.timers.overdue", {
+                  stepNumber: timer.stepIndex + 1,
+                  duration: formatDuration(overdueMinutes),
+                })
+              : formatTimerOrigin(timer)}
           </Text>
         </Column>
       </Row>

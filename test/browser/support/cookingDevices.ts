@@ -34,6 +34,22 @@ export async function watchAudio(page: Page) {
     page.evaluate("audioElements.some((audio) => !audio.paused && audio.currentTime > 0)")
 }
 
+/** Makes the page report itself as hidden. The result lists the titles of its real notifications. */
+export async function watchHiddenTabNotifications(page: Page) {
+  await page.context().grantPermissions(["notifications"])
+  await page.addInitScript(`{
+    Object.defineProperty(document, "visibilityState", { value: "hidden" })
+    window.notificationTitles = []
+    window.Notification = class extends Notification {
+      constructor(title, options) {
+        super(title, options)
+        notificationTitles.push(title)
+      }
+    }
+  }`)
+  return () => page.evaluate("notificationTitles")
+}
+
 /** Replaces speech synthesis, which has no voices in headless Chromium. The result lists what was said. */
 export async function stubVoices(
   page: Page,

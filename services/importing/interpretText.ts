@@ -8,12 +8,12 @@ import type { SourceType } from "@/kitchen/recipe/recipe"
 import { readListedRecipe } from "@/kitchen/video/readDescription"
 import { EMPTY_DRAFT, type LinkImportRequest } from "./importJob"
 
-export interface TextContent {
+interface TextContent {
   sourceType: SourceType
   draft: Draft
 }
 
-export type TextInterpretation =
+type TextInterpretation =
   | { kind: "recipe"; content: TextContent }
   | { kind: "link"; request: LinkImportRequest; isVideo: boolean }
   /** `content` holds the whole text as notes. */

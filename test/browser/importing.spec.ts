@@ -63,6 +63,16 @@ test("a refusal opens the Editor with the reason and the link", async ({ page, s
   await expect(getField(page, "Link to the original")).toHaveValue(PAGE_URL)
 })
 
+test("after a failed import, a pasted recipe keeps the link", async ({ page, site }) => {
+  await connectFakeWeb(page, site)
+  await openApp(page, { route: "from-a-web-link" })
+  await submitLink(page, PAGE_URL)
+  await getButton(page, "Paste a whole recipe").click()
+  await getField(page, "Recipe text").fill(LOAF_TEXT)
+  await getButton(page, "Read the recipe").click()
+  await expect(getField(page, "Link to the original")).toHaveValue(PAGE_URL)
+})
+
 test("Cancel returns to the form with the link", async ({ page, site }) => {
   const web = await connectFakeWeb(page, site)
   web.serve({ [PAGE_URL]: withholdResponse })

@@ -2,7 +2,7 @@ import type { Category } from "../recipe/category"
 import type { Recipe } from "../recipe/recipe"
 import { sortRecipes } from "../search/sortRecipes"
 
-export interface Chapter {
+interface Chapter {
   /** Absent where a document has no chapter headings. */
   name?: string
   recipes: readonly Recipe[]

@@ -34,8 +34,7 @@ export interface RestoreSummary extends RecipeCounts {
   missingImageCount: number
 }
 
-export type RestoreResult =
-  { kind: "ok"; summary: RestoreSummary } | { kind: "cancelled" } | WriteFailure
+type RestoreResult = { kind: "ok"; summary: RestoreSummary } | { kind: "cancelled" } | WriteFailure
 
 function writeAbsentItems(storage: KeyValueStorage, writes: StorageWrite[]): Promise<void> {
   const keys = writes.map(([key]) => key)

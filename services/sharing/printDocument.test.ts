@@ -1,6 +1,5 @@
 import { CancelledError } from "@/kitchen/text/writeChunk"
 import { createRecipe } from "@/test/builders/recipe"
-import { createMemoryImageStore } from "@/test/fakes/memoryImageStore"
 import fc from "fast-check"
 import { DomUtils, parseDocument } from "htmlparser2"
 import { expect, test, vi } from "vitest"
@@ -15,7 +14,10 @@ async function printCookbook(
 ) {
   const printHtml = vi.fn(async () => ({ kind: "ok" }))
   const services = {
-    images: createMemoryImageStore(new Map([["photo.jpg", new Uint8Array(1)]])),
+    images: {
+      openImage: async (imageRef, size) =>
+        imageRef === "photo.jpg" ? { uri: `${size}.jpg`, release() {} } : undefined,
+    },
     printer: { maxHtmlLength, inlinesImages: true, getPrintableUri: async (uri) => uri, printHtml },
   }
   const cookbook = buildCookbookDocument({ title: "Book", categories: [], ...contents }, OPTIONS)
@@ -61,6 +63,14 @@ test("each entry of long contents links to its recipe", async () => {
     .map((entry) => elements.find(({ attribs }) => `#${attribs.id}` === entry.attribs.href))
     .map((target) => DomUtils.textContent(DomUtils.getElementsByTagName("h1", target)))
   expect(targetTitles).toEqual(recipes.map(({ title }) => title))
+})
+
+test.each([
+  [1, "full.jpg"],
+  [30, "thumbnail.jpg"],
+])("a cookbook of %i recipes inlines %s", async (recipeCount, expectedUri) => {
+  const recipes = Array(recipeCount).fill(createRecipe({}, { imageRef: "photo.jpg" }))
+  expect((await printCookbook({ recipes })).html).toContain(`src="${expectedUri}"`)
 })
 
 test("an image that is not on the device is omitted", async () => {

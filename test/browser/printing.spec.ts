@@ -68,7 +68,7 @@ test("a photo is printed only after pictures are turned on", async ({ page }) =>
   await openApp(page, { recipes: [createRecipeFields({}, { imageRef })], route: "print/recipe-1" })
   expect(await capturePrintedHtml(page)).not.toContain("<img")
 
-  await page.getByRole("switch", { name: "Print pictures" }).click()
+  await page.getByRole("switch", { name: "Print pictures" }).check()
   await capturePrintedHtml(page)
   await expect(page.frameLocator("iframe").locator("img")).toHaveJSProperty("naturalWidth", 1200)
 })

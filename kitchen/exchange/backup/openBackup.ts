@@ -35,7 +35,7 @@ export interface Backup {
   readImage(imageRef: string): Promise<Uint8Array | undefined>
 }
 
-export interface BackupOpenFailure {
+interface BackupOpenFailure {
   kind: "not-a-backup" | "newer-version" | "damaged" | "encrypted" | "too-large"
 }
 

@@ -62,6 +62,7 @@ test("a new recipe reaches Drive and a second device @check-10", async ({
 test("an offline edit uploads on reconnecting @check-11", async ({ page, site, context }) => {
   await openApp(page, { recipes: [STEW] })
   await turnOnSync(page)
+  // The dev build has no offline cache, so this first edit also loads the editor's code.
   await renameRecipe(page, "Stew", "Beef Stew")
   await expect.poll(() => listDriveTitles(site)).toEqual(["Beef Stew"])
 

@@ -41,9 +41,10 @@ beforeEach(async () => {
 
 afterEach(() => google.server.close())
 
+/** Testing Library does not recognise Android's native switch, so it is found by its label. */
 async function setSyncSwitch(isOn: boolean) {
-  const getSwitch = () => screen.getByRole("switch", { name: "Sync with Google Drive" })
-  await waitFor(() => expect(getSwitch()).toBeEnabled())
+  const getSwitch = () => screen.getByLabelText("Sync with Google Drive")
+  await waitFor(() => expect(getSwitch().props.enabled ?? !getSwitch().props.disabled).toBe(true))
   await act(async () => void fireEvent(getSwitch(), "valueChange", isOn))
 }
 

@@ -12,6 +12,7 @@ import type { ReactElement, ReactNode } from "react"
 import { View } from "react-native"
 import { SafeAreaView } from "react-native-safe-area-context"
 import { TimerBar } from "../cooking/TimerBar"
+import { HandoffListener } from "../extension/HandoffListener"
 import { IncomingShareListener } from "../importing/IncomingShareListener"
 import { SyncScheduler } from "../sync/SyncScheduler"
 import { IncomingFileListener } from "../transfer/IncomingFileListener"
@@ -51,6 +52,7 @@ export function AppLayout({ state, children }: AppLayoutProps): ReactElement {
         </SlidePanel>
       )}
       <ConfirmationDialog />
+      <HandoffListener />
       <IncomingFileListener />
       <IncomingShareListener />
       <SyncScheduler />

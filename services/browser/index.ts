@@ -4,6 +4,7 @@ import { clipboard } from "../expo/clipboard"
 import { imagePicker } from "../expo/imagePicker"
 import { system } from "../expo/system"
 import { createCookingServices } from "./cooking"
+import { createExtensionServices } from "./extension"
 import { createImportingServices } from "./importing"
 import { createScanServices } from "./scan"
 import { createSharingServices } from "./sharing"
@@ -20,10 +21,12 @@ export function createBrowserServices(): Services {
     imagePicker,
     clipboard,
   } satisfies CoreServices
+  const importing = createImportingServices()
   return {
     ...core,
     ...createCookingServices(core),
-    ...createImportingServices(),
+    ...importing,
+    ...createExtensionServices(importing.links),
     ...createScanServices(),
     ...createSharingServices(core),
     ...createSyncServices(core),

@@ -1,5 +1,6 @@
 import type { CoreServices } from "./core"
 import type { CookingServices } from "./cooking"
+import type { ExtensionServices } from "./extension"
 import type { ImportingServices } from "./importing"
 import type { ScanServices } from "./scan"
 import type { SharingServices } from "./sharing"
@@ -9,6 +10,7 @@ import type { TransferServices } from "./transfer"
 /** Everything that an entry point hands to the app. */
 export type Services = CoreServices &
   CookingServices &
+  ExtensionServices &
   ImportingServices &
   ScanServices &
   SharingServices &

@@ -23,6 +23,11 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     permissions: cookingPermissions,
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
+    ],
     intentFilters: transferIntentFilters,
     adaptiveIcon: {
       foregroundImage: "./assets/icons/adaptive-foreground.png",
@@ -66,6 +71,7 @@ const config: ExpoConfig = {
     ...cookingPlugins,
     "./config/plugins/withIncomingShares",
     "./config/plugins/withLargeAsyncStorage",
+    "./config/plugins/withLegacyCameraStorage",
     "./config/plugins/withoutMlKitTelemetry",
   ],
 }

@@ -26,6 +26,19 @@ const importZones = [
   { target: "./services/browser", from: "./services/native" },
 ]
 
+// Not available in Hermes, the phones' JavaScript engine, or not supplied by Expo.
+const NON_HERMES_PROPERTIES = [
+  ...["toSorted", "groupBy", "fromAsync", "toBase64", "fromBase64", "formatToParts"].map(
+    (property) => ({ property }),
+  ),
+  ...["Segmenter", "ListFormat", "RelativeTimeFormat", "DisplayNames"].map((property) => ({
+    object: "Intl",
+    property,
+  })),
+  { property: "throwIfAborted" },
+]
+const NON_HERMES_GLOBALS = ["crypto", "DOMParser", "indexedDB", "localStorage", "Buffer"]
+
 module.exports = defineConfig([
   { ignores: ["dist", ".build", "**/.expo", "android", "ios", "public/vendor", "dev/public"] },
   expoConfig,
@@ -50,11 +63,31 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ["{app,components,hooks,i18n,services,stores,theme,validators}/**"],
+    ignores: ["**/*.test.*", "**/*.web.*", "services/browser/**"],
+    rules: {
+      "no-restricted-globals": ["error", ...NON_HERMES_GLOBALS],
+      "no-restricted-properties": ["error", ...NON_HERMES_PROPERTIES],
+    },
+  },
+  {
     files: ["kitchen/**"],
+    ignores: ["**/*.test.*"],
     rules: {
       "no-restricted-imports": ["error", { patterns: [{ regex: "^(react|expo)(-|/|$)" }] }],
-      "no-restricted-globals": ["error", "window", "document", "navigator", "fetch"],
-      "no-restricted-properties": ["error", { object: "Date", property: "now" }],
+      "no-restricted-globals": [
+        "error",
+        "window",
+        "document",
+        "navigator",
+        "fetch",
+        ...NON_HERMES_GLOBALS,
+      ],
+      "no-restricted-properties": [
+        "error",
+        { object: "Date", property: "now" },
+        ...NON_HERMES_PROPERTIES,
+      ],
     },
   },
   { files: ["**/*.js"], languageOptions: { globals: globals.node } },

@@ -3,7 +3,6 @@ import { useSetting } from "@/hooks/useSettings"
 import { type MeasurementSystem, convertLine } from "@/kitchen/amounts/convertMeasures"
 import { splitScaledLine } from "@/kitchen/amounts/scaleLine"
 import type { ReactElement } from "react"
-import type { TextStyle } from "react-native"
 import { Text } from "./Text"
 
 interface IngredientTextProps {
@@ -32,7 +31,7 @@ export function IngredientText({ raw, scaleFactor, isChecked }: IngredientTextPr
   const system = useSetting("measurementSystem")
   const color = isChecked ? "textMuted" : "text"
   return (
-    <Text color={color} style={isChecked && $checked}>
+    <Text color={color}>
       {splitScaledLine(raw, scaleFactor).map(({ text, isAmount }, index) =>
         isAmount ? (
           <Text key={index} variant="amount" color={color}>
@@ -53,5 +52,3 @@ export function IngredientText({ raw, scaleFactor, isChecked }: IngredientTextPr
     </Text>
   )
 }
-
-const $checked: TextStyle = { textDecorationLine: "line-through" }

@@ -1,26 +1,19 @@
 import { Button } from "@/components/Button"
 import { ChoiceSheet } from "@/components/ChoiceSheet"
-import { useAppNavigation } from "@/hooks/useAppNavigation"
 import { useLayout } from "@/hooks/useLayout"
 import { t } from "@/i18n"
 import { memo, useState } from "react"
 import { useAddChoices } from "../add/useAddChoices"
+import { ShoppingListButton } from "./ShoppingListButton"
 
 /** The buttons in the list's top bar. */
 export const LibraryActions = memo(function LibraryActions(props: { isLibraryEmpty: boolean }) {
-  const navigation = useAppNavigation()
-  const { hasSidebar } = useLayout()
+  const { isCompact } = useLayout()
   const addChoices = useAddChoices()
   const [isChoosing, setIsChoosing] = useState(false)
   return (
     <>
-      <Button
-        variant="plain"
-        icon={hasSidebar ? "basket-outline" : undefined}
-        label={t(hasSidebar ? "library.shoppingList" : "library.shopping")}
-        aria-label={t("library.shoppingList")}
-        onPress={() => navigation.navigate("ShoppingList")}
-      />
+      {!isCompact && <ShoppingListButton />}
       <Button
         variant={props.isLibraryEmpty ? "secondary" : "primary"}
         icon="add"

@@ -10,6 +10,7 @@ import { MAX_QUERY_LENGTH } from "@/kitchen/search/searchRecipes"
 import { defineStyle, useTheme } from "@/theme"
 import type { ReactElement } from "react"
 import { FilterChips } from "./FilterChips"
+import { ShoppingListButton } from "./ShoppingListButton"
 import { SortButton } from "./SortButton"
 import type { LibraryView } from "./useLibraryView"
 
@@ -46,6 +47,7 @@ export function LibraryControls({ view }: { view: LibraryView }): ReactElement {
       {view.query === "" ? (
         <Row wraps gap="xxs" style={$actions(theme)}>
           <SortButton />
+          {isCompact && <ShoppingListButton />}
           <Row wraps gap="xxs" style={$outputActions(theme)}>
             <Button
               variant="plain"

@@ -14,7 +14,9 @@ const GLYPHS: Record<number, string> = {
 }
 const MAX_VALUE_WITH_EIGHTHS = 3
 const MIN_WHOLE_METRIC_VALUE = 20
-const MAX_WEIGHT_ERROR = 0.06
+// These have no smaller unit, so a part of one that is near no fraction is a decimal.
+const DECIMAL_FALLBACK_UNIT_IDS = ["oz", "pint"]
+const MAX_FRACTION_ERROR = 0.06
 
 function roundMetric(value: number, unit: Unit): number {
   if (value >= MIN_WHOLE_METRIC_VALUE) return Math.round(value)
@@ -34,13 +36,11 @@ function roundToFraction(value: number, unit: Unit | undefined): number {
   return nearest
 }
 
-/** An ounce has no smaller unit, so a part of one that is near no fraction is a decimal. */
 function needsDecimal(value: number, unit: Unit): boolean {
   if (unit.isMetric) return true
   return (
-    unit.kind === "weight" &&
-    !unit.smallerUnitId &&
-    Math.abs(roundToFraction(value, unit) / value - 1) > MAX_WEIGHT_ERROR
+    DECIMAL_FALLBACK_UNIT_IDS.includes(unit.id) &&
+    Math.abs(roundToFraction(value, unit) / value - 1) > MAX_FRACTION_ERROR
   )
 }
 

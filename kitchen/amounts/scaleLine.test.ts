@@ -117,3 +117,10 @@ test.each([
   const segments = splitScaledLine("1 cup (200 g) pears in 1-inch dice", factor)
   expect(segments.filter(({ isAmount }) => isAmount).map(({ text }) => text)).toEqual(expected)
 })
+
+test.each([
+  ["¼ pint cream", 0.75, "0.19 pint cream"],
+  ["1 quart stock", 1 / 6, "⅓ pint stock"],
+])("%j scaled by %d is right for both US and British pints", (raw, factor, expected) => {
+  expect(scaleLine(raw, factor)).toBe(expected)
+})

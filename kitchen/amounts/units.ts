@@ -47,9 +47,10 @@ const MEASURES: Record<string, MeasureDefinition> = {
     smallerUnitId: "tbsp",
   },
   "fl oz": { key: "fluid ounce", fractions: FINE_FRACTIONS, smallerUnitId: "tsp" },
-  pint: { key: "pint", fractions: FINE_FRACTIONS, smallerUnitId: "cup" },
-  quart: { key: "quart", fractions: FINE_FRACTIONS, smallerUnitId: "cup" },
-  gallon: { key: "gallon", fractions: KITCHEN_FRACTIONS, smallerUnitId: "cup" },
+  // A British pint is a fifth larger than a US one, so these three never step down to cups.
+  pint: { key: "pint", fractions: FINE_FRACTIONS },
+  quart: { key: "quart", fractions: FINE_FRACTIONS, smallerUnitId: "pint" },
+  gallon: { key: "gallon", fractions: KITCHEN_FRACTIONS, smallerUnitId: "pint" },
   oz: { key: "ounce", fractions: FINE_FRACTIONS },
   lb: { key: "pound", fractions: KITCHEN_FRACTIONS, smallerUnitId: "oz" },
   ml: { key: "milliliter", extraSpellings: "millilitre cc" },

@@ -18,6 +18,7 @@ export async function startLoopbackServer(
   return {
     origin: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     close: async () => {
+      if (!server.listening) return
       server.close().closeAllConnections()
       await once(server, "close")
     },

@@ -1,0 +1,4 @@
+import { imageStoreContract } from "./imageStoreContract"
+import { storageContract } from "./storageContract"
+
+export const CONTRACT_CASES = [...storageContract, ...imageStoreContract]

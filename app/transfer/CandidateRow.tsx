@@ -22,7 +22,7 @@ export function CandidateRow({ candidate, onChange }: CandidateRowProps): ReactE
   const totalMinutes = getTotalMinutes(draft)
   const details = [
     ingredientCount > 0 && t("transfer.ingredientCount", { count: ingredientCount }),
-    totalMinutes && formatDuration(totalMinutes),
+    totalMinutes && formatDuration(totalMinutes).replaceAll(" ", "\u00a0"),
     readImage && t("transfer.hasImage"),
     pages.length > 0 && t("transfer.pageCount", { count: pages.length }),
   ].filter(Boolean)

@@ -15,10 +15,10 @@ function describeFailure(kind: ImportOutcome["kind"]): string | undefined {
   return kind === "unreadable" ? t("transfer.reasons.unreadable") : t(`common.failure.${kind}`)
 }
 
-/** After a complete save the Recipe List is shown. After a partial one `onPartialSave` is called. */
+/** `onSaved` also receives the part of an interrupted save. A complete one opens the Recipe List. */
 export function useSaveImport(
   task: ProgressTask,
-  onPartialSave: (savedCandidates: ImportCandidate[]) => void,
+  onSaved: (savedCandidates: ImportCandidate[]) => void,
 ): [saveCandidates: (candidates: ImportCandidate[]) => Promise<void>, isSaving: boolean] {
   const context = useAppContext()
   const navigation = useAppNavigation()
@@ -37,6 +37,7 @@ export function useSaveImport(
     const outcome = await task.runTask((reportProgress) =>
       saveImport(context, candidates, reportProgress),
     )
+    onSaved(candidates.slice(0, outcome.savedCount))
     if (outcome.corruptImageCount > 0) {
       const message = t("transfer.corruptImages", { count: outcome.corruptImageCount })
       showNotice({ key: message, tone: "info", message })
@@ -45,7 +46,6 @@ export function useSaveImport(
       showToast(t("transfer.added", { count: outcome.savedCount }))
       if (navigation.isFocused()) navigation.popTo("Home", { screen: "Recipes" })
     } else {
-      onPartialSave(candidates.slice(0, outcome.savedCount))
       reportInterruption(outcome)
     }
   })

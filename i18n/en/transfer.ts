@@ -5,7 +5,7 @@ export const transfer = {
   choose: {
     heading: "Choose a recipe file",
     message:
-      "It can come from a friend, or from Paprika, Mela, Crouton, Recipe Keeper, Copy Me That, Plan to Eat, Nextcloud, MasterCook or Meal-Master.",
+      "It can come from a friend, or from another app such as Paprika, Recipe Keeper or MasterCook.",
     submit: "Choose a file",
     another: "Choose another file",
   },
@@ -20,8 +20,8 @@ export const transfer = {
   ingredientCount_one: "1 ingredient",
   ingredientCount_other: "{{count}} ingredients",
   hasImage: "Picture",
-  pageCount_one: "1 scanned page",
-  pageCount_other: "{{count}} scanned pages",
+  pageCount_one: "1 original page",
+  pageCount_other: "{{count}} original pages",
   selectAll: "Tick all",
   selectNone: "Untick all",
   addAll: "Add all",

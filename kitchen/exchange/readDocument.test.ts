@@ -63,6 +63,7 @@ describe("skipped documents", () => {
     ["an empty file", "", "unrecognized"],
     ["a letter", "Dear Jo,\nSee you on Tuesday.", "unrecognized"],
     ["unrelated JSON", { name: "package", version: "1.0.0" }, "unrecognized"],
+    ["an unknown app's JSON", { name: "Tea", directions: [{ text: "Pour." }] }, "unrecognized"],
     ["binary data", `\0\x01\0\n${texts.PLAIN_TEXT}`, "unrecognized"],
     ["rich text", `{\\rtf1\n${texts.PLAIN_TEXT}}`, "unrecognized"],
     ["truncated JSON", '{"version": 1, "recipes": [', "damaged"],

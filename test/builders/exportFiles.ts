@@ -1,7 +1,7 @@
 import { type TemporaryFile, createMemorySource } from "@/kitchen/exchange/archive/byteSource"
-import { joinChunks } from "@/kitchen/exchange/archive/decompress"
 import { readFiles } from "@/kitchen/exchange/readFiles"
 import type { Draft } from "@/kitchen/recipe/draft"
+import { concatBytes } from "@noble/hashes/utils.js"
 import { type ZipOptions, gzipSync, strToU8, zipSync } from "fflate"
 
 /** Bytes, text, or a value to write as JSON. */
@@ -47,7 +47,7 @@ function createTemporaryFile(): TemporaryFile {
   const chunks: Uint8Array[] = []
   return {
     appendChunk: (chunk) => void chunks.push(chunk),
-    openSource: () => createMemorySource(joinChunks(chunks)),
+    openSource: () => createMemorySource(concatBytes(...chunks)),
   }
 }
 

@@ -1,3 +1,4 @@
+import { concatBytes } from "@noble/hashes/utils.js"
 import { Gunzip, Inflate, ZipPassThrough } from "fflate"
 import type { WriteChunk } from "../../text/writeChunk"
 import type { ByteSource } from "./byteSource"
@@ -22,16 +23,6 @@ function createDecompressor(stream: Inflate | Gunzip): Decompressor {
       return undefined
     }
   }
-}
-
-export function joinChunks(chunks: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((size, chunk) => size + chunk.length, 0))
-  let offset = 0
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset)
-    offset += chunk.length
-  }
-  return bytes
 }
 
 /**
@@ -91,5 +82,5 @@ export function decompressGzip(compressed: Uint8Array): GzipResult {
     if (size > MAX_DOCUMENT_SIZE) return { kind: "too-large", size }
     chunks.push(...outputs)
   }
-  return { kind: "ok", bytes: joinChunks(chunks), size }
+  return { kind: "ok", bytes: concatBytes(...chunks), size }
 }

@@ -1,6 +1,7 @@
+import { concatBytes } from "@noble/hashes/utils.js"
 import type { WriteChunk } from "../../text/writeChunk"
 import { type ByteSource, createBufferedSource } from "./byteSource"
-import { joinChunks, streamEntry } from "./decompress"
+import { streamEntry } from "./decompress"
 import { MAX_DOCUMENT_SIZE, MAX_ENTRY_COUNT, MAX_FILE_SIZE, MAX_UNPACKED_SIZE } from "./limits"
 import { type EntryHeader, isZip, locateDirectory, parseDirectory } from "./zipDirectory"
 
@@ -29,7 +30,7 @@ function createEntry(source: ByteSource, header: EntryHeader): ZipEntry {
     const chunks: Uint8Array[] = []
     const collectChunk = async (chunk: Uint8Array): Promise<void> => void chunks.push(chunk)
     const isIntact = await streamEntry(source, header, collectChunk, byteCount)
-    return isIntact ? joinChunks(chunks).subarray(0, byteCount) : undefined
+    return isIntact ? concatBytes(...chunks).subarray(0, byteCount) : undefined
   }
   return {
     name: header.name,

@@ -29,7 +29,8 @@ function listImages(recipe: JsonObject): ImageLocation[] {
 export function readPaprikaRecipe(recipe: JsonObject): ParsedRecipe | undefined {
   const hasPaprikaField = ["directions", "uid", "photo_data"].some((field) => field in recipe)
   if (!("name" in recipe) || !hasPaprikaField) return undefined
-  if (readObjects(recipe.ingredients).length > 0) return undefined
+  // Lists of objects belong to another app's format, and would be read as empty.
+  if ([recipe.ingredients, recipe.directions].flatMap(readObjects).length > 0) return undefined
   const draft = buildDraft({
     title: readString(recipe.name),
     ingredients: readLinkedText(recipe.ingredients),

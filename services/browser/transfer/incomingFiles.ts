@@ -1,4 +1,5 @@
 import type { IncomingFileResult, IncomingFiles } from "../../contracts/transfer"
+import { isScanFile } from "../scan/droppedScans"
 import { openBrowserFile } from "./openBrowserFile"
 
 declare global {
@@ -8,10 +9,6 @@ declare global {
       setConsumer(consumer: (launch: { files: readonly FileSystemFileHandle[] }) => void): void
     }
   }
-}
-
-function isImageOrPdf({ type }: File): boolean {
-  return type.startsWith("image/") || type === "application/pdf"
 }
 
 function carriesFiles(event: DragEvent): boolean {
@@ -37,9 +34,7 @@ export const incomingFiles: IncomingFiles = {
       if (event.defaultPrevented || !carriesFiles(event)) return
       // By default the browser would leave the app to display the file, whatever its type.
       event.preventDefault()
-      const files = Array.from(event.dataTransfer?.files ?? []).filter(
-        (file) => !isImageOrPdf(file),
-      )
+      const files = Array.from(event.dataTransfer?.files ?? []).filter((file) => !isScanFile(file))
       if (files.length > 0) listener({ kind: "ok", files: files.map(openBrowserFile) })
     }
 

@@ -1,5 +1,6 @@
 import { encodeContent } from "@/test/builders/exportFiles"
 import type { Page } from "@playwright/test"
+import { sendFileEvent } from "./scanActions"
 
 /** Renders a square JPEG as base64. The marks give it the file size of a photo. */
 export function renderPhoto(page: Page, size: number): Promise<string> {
@@ -14,15 +15,7 @@ export function renderPhoto(page: Page, size: number): Promise<string> {
   }, size)
 }
 
-/** Drops a file on the page. Resolves to whether the browser's own handling was prevented. */
-export function dropFile(page: Page, content: string | object, type = ""): Promise<boolean> {
-  return page.evaluate(
-    (file) => {
-      const dataTransfer = new DataTransfer()
-      dataTransfer.items.add(new File([new Uint8Array(file.bytes)], "recipes", { type: file.type }))
-      const event = new DragEvent("drop", { dataTransfer, bubbles: true, cancelable: true })
-      return !document.body.dispatchEvent(event)
-    },
-    { bytes: [...encodeContent(content)], type },
-  )
+export function dropFile(page: Page, content: string | object, mimeType = "") {
+  const buffer = Buffer.from(encodeContent(content))
+  return sendFileEvent(page, "drop", { name: "recipes", mimeType, buffer })
 }

@@ -46,13 +46,14 @@ it(
   `keeps three devices whole and in agreement over ${RUN_COUNT} runs with faults`,
   { timeout: 0 },
   async () => {
-    const failuresByMessage = {}
+    const failuresBySummary = {}
     for (let seed = FIRST_SEED; seed < FIRST_SEED + RUN_COUNT; seed++) {
       await runSimulation(seed).catch(({ message }) => {
-        failuresByMessage[message] ??= { firstSeed: seed, runCount: 0 }
-        failuresByMessage[message].runCount++
+        const [summary] = message.split("\n")
+        failuresBySummary[summary] ??= { firstSeed: seed, runCount: 0 }
+        failuresBySummary[summary].runCount++
       })
     }
-    expect(failuresByMessage).toEqual({})
+    expect(failuresBySummary).toEqual({})
   },
 )

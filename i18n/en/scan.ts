@@ -134,6 +134,11 @@ export const scan = {
     },
     faintWriting: "If the writing is just faint, you can keep it anyway.",
     keepAsPicture: "Keep as a picture",
+    pictureRequest: {
+      title: "Keep only the picture?",
+      message: "The recipe is saved with its title and picture, without the words that were read.",
+      confirmLabel: "Keep only the picture",
+    },
     typeBeside: "Type it beside the card",
     partlyRead: "One of these pages could not be read. Its picture is kept with the recipe.",
     editing: "You were in the middle of editing this recipe.",

@@ -1,11 +1,12 @@
 import type { Draft, PageRegion } from "../recipe/draft"
-import { formatHeading } from "../recipe/sections"
+import { formatHeading, isHeading } from "../recipe/sections"
 
 export function changeIngredient(draft: Draft, index: number, text: string): Draft {
   const ingredients = draft.ingredients.map((line, lineIndex) =>
     lineIndex === index ? text : line,
   )
-  return { ...draft, ingredients }
+  // A heading has no amount to check.
+  return { ...(isHeading(text) ? confirmIngredient(draft, index) : draft), ingredients }
 }
 
 export function confirmIngredient(draft: Draft, index: number): Draft {

@@ -88,6 +88,25 @@ test("a recipe that is saved from the Editor counts as accepted", async ({ page 
   await expect(getVisibleText(page, "1 recipe is in your box")).toBeVisible()
 })
 
+test("a badly read page can be kept as a picture, without its text", async ({ page }) => {
+  await seedScan(page, "stack", [CARDS.misreadScones])
+  await openApp(page, { route: "scan/review" })
+  await getButton(page, "Keep as a picture").click()
+  await getButton(page, "Keep only the picture").click()
+  await getButton(page, "Finish").click()
+  await getRecipeCard(page, "Cheese Scones").click()
+  await expect(page.getByRole("heading", { level: 2 })).toHaveText(["Original page"])
+})
+
+test("the pinned page scrolls to the second of its recipes", async ({ page }) => {
+  await seedScan(page, "stack", [CARDS.twoRecipes])
+  await openApp(page, { route: "scan/review" })
+  await expect(getVisibleText(page, "Enlarge page 1")).toBeInViewport()
+  await decideRecipe(page, "1 of 2", "Skip")
+  await expect(getField(page, "Title")).toHaveValue("Carrot Soup")
+  await expect(getVisibleText(page, "Enlarge page 1")).not.toBeInViewport()
+})
+
 test("a page can be merged with a recipe that is already accepted", async ({ page }) => {
   await seedScan(page, "stack", [CARDS.scones, CARDS.handwritten])
   await openApp(page, { route: "scan/review" })

@@ -2,13 +2,14 @@ import { showToast } from "@/components/Toasts"
 import { useAppContext, useAppStore } from "@/hooks/useAppContext"
 import { useAppNavigation } from "@/hooks/useAppNavigation"
 import { useFocusedValue } from "@/hooks/useFocusedValue"
-import { useNotices } from "@/hooks/useNotices"
+import { useConfirmation, useNotices } from "@/hooks/useNotices"
 import { useOpenEditor } from "@/hooks/useOpenEditor"
 import { t } from "@/i18n"
 import type { Draft } from "@/kitchen/recipe/draft"
 import { patchCandidates } from "@/kitchen/scan/batchEdits"
 import {
   buildRecipePages,
+  hasRecipeText,
   listCandidatePages,
   listPendingCandidates,
 } from "@/kitchen/scan/batchQueries"
@@ -31,6 +32,8 @@ export interface CandidateControls {
   changeDraft(draft: Draft): void
   /** Resolves to whether the recipe was saved. */
   saveRecipe(): Promise<boolean>
+  /** Saves only the title and the pages. */
+  savePicture(): Promise<boolean>
   openInEditor(): void
   skipRecipe(): Promise<unknown>
   appendToSavedRecipe(recipeId: string): Promise<void>
@@ -43,6 +46,7 @@ export function useCandidate(mode: ScanMode, candidate: ScanCandidate): Candidat
   const navigation = useAppNavigation()
   const openEditor = useOpenEditor()
   const { reportWrite } = useNotices()
+  const requestConfirmation = useConfirmation()
   const { batch, recognitions, updateBatch } = useScan(mode)
   const editorSessions = useAppStore(createEditorSessionStore, (state) => state.sessions)
   const hasEditorSession = useFocusedValue(editorSessions.some((session) => session.id === id))
@@ -63,6 +67,18 @@ export function useCandidate(mode: ScanMode, candidate: ScanCandidate): Candidat
     return updateBatch((current) => patchCandidates(current, [id], changes))
   }
 
+  function validateTitle(): boolean {
+    const hasTitle = draft.title.trim() !== ""
+    if (!hasTitle) setMissingTitleCount(missingTitleCount + 1)
+    return hasTitle
+  }
+
+  async function addToLibrary(savedDraft: Draft): Promise<boolean> {
+    const isSaved = reportWrite(await addRecipes(context, [{ ...recipeInput, draft: savedDraft }]))
+    if (isSaved) showToast(t("editor.saved"))
+    return isSaved
+  }
+
   return {
     mode,
     pages,
@@ -74,14 +90,12 @@ export function useCandidate(mode: ScanMode, candidate: ScanCandidate): Candidat
       if (!(await patchCandidate({ draft: changedDraft }))) return
       setUnstoredDraft((latest) => (latest === changedDraft ? undefined : latest))
     },
-    async saveRecipe() {
-      if (draft.title.trim() === "") {
-        setMissingTitleCount(missingTitleCount + 1)
-        return false
-      }
-      const isSaved = reportWrite(await addRecipes(context, [recipeInput]))
-      if (isSaved) showToast(t("editor.saved"))
-      return isSaved
+    saveRecipe: async () => validateTitle() && addToLibrary(draft),
+    async savePicture() {
+      if (!validateTitle()) return false
+      const request = t("scan.candidate.pictureRequest", { returnObjects: true })
+      if (hasRecipeText(draft) && !(await requestConfirmation(request))) return false
+      return addToLibrary({ title: draft.title, ingredients: [], steps: [] })
     },
     openInEditor() {
       if (!navigation.isFocused()) return

@@ -8,6 +8,7 @@ import { t } from "@/i18n"
 import type { ScanSource } from "@/services/scan/importScan"
 import type { PagePlacement } from "@/stores/scanStore"
 import { defineStyle, useTheme } from "@/theme"
+import { useIsFocused } from "@react-navigation/native"
 import { type ReactElement, type ReactNode, useRef, useState } from "react"
 import { ScrollView, View, type ViewStyle, useWindowDimensions } from "react-native"
 import { CameraFailureView } from "./CameraFailureView"
@@ -33,6 +34,9 @@ export function CameraScreen(props: CameraScreenProps): ReactElement {
   const { width, height } = useWindowDimensions()
   const cameraRef = useRef<CameraHandle>(null)
   const [status, setStatus] = useState<CameraStatus>("starting")
+  // The camera is off while another screen covers this one.
+  const isFocused = useIsFocused()
+  if (!isFocused && status === "ready") setStatus("starting")
 
   const [capturePage, isCapturing] = useAsyncAction(async (placement: PagePlacement) => {
     const picture = await cameraRef.current?.takePicture()
@@ -56,7 +60,7 @@ export function CameraScreen(props: CameraScreenProps): ReactElement {
       <ScrollView contentContainerStyle={[columnStyle, $content(theme), isLandscape && $landscape]}>
         {!isLandscape && <ScreenTitle title={title} />}
         <View style={$preview(theme)}>
-          <CameraPreview ref={cameraRef} onStatusChange={setStatus} />
+          {isFocused && <CameraPreview ref={cameraRef} onStatusChange={setStatus} />}
         </View>
         <Column gap="xs" style={isLandscape && $sideControls(theme)}>
           {isLandscape && <ScreenTitle title={title} />}

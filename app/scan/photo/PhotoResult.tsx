@@ -2,7 +2,6 @@ import { Button } from "@/components/Button"
 import { Column, Row } from "@/components/Flex"
 import { Screen } from "@/components/Screen"
 import { useAppNavigation } from "@/hooks/useAppNavigation"
-import { useAsyncAction } from "@/hooks/useAsyncAction"
 import { useLayout } from "@/hooks/useLayout"
 import { t } from "@/i18n"
 import { hasRecipeText } from "@/kitchen/scan/batchQueries"
@@ -25,12 +24,15 @@ export function PhotoResult({ candidate, actions, children }: PhotoResultProps):
   const navigation = useAppNavigation()
   const { isWide } = useLayout()
   const controls = useCandidate("photo", candidate)
+  const hasRecipe = hasRecipeText(controls.draft)
 
-  const [keepAsPicture] = useAsyncAction(async () => {
-    if (await controls.saveRecipe()) navigation.replace("Recipe", { id: candidate.id })
-  })
-
-  const mainButton = hasRecipeText(controls.draft) ? (
+  const pictureButton = (
+    <KeepAsPictureButton
+      controls={controls}
+      onSaved={() => navigation.replace("Recipe", { id: candidate.id })}
+    />
+  )
+  const mainButton = hasRecipe ? (
     <Button
       grows
       variant="primary"
@@ -39,7 +41,7 @@ export function PhotoResult({ candidate, actions, children }: PhotoResultProps):
       onPress={controls.openInEditor}
     />
   ) : (
-    <KeepAsPictureButton pages={controls.pages} onPress={keepAsPicture} />
+    pictureButton
   )
   const Container = isWide ? Row : Column
   return (
@@ -56,6 +58,7 @@ export function PhotoResult({ candidate, actions, children }: PhotoResultProps):
         </Column>
         <Column fills={isWide}>
           <CandidatePanels controls={controls} />
+          {hasRecipe && <Row>{pictureButton}</Row>}
         </Column>
       </Container>
     </Screen>

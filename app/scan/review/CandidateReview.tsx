@@ -29,12 +29,14 @@ export function CandidateReview({ candidate }: { candidate: ScanCandidate }): Re
   const [isRegrouping, setIsRegrouping] = useState(false)
   const [acceptRecipe] = useAsyncAction(controls.saveRecipe)
   const hasRecipe = hasRecipeText(controls.draft)
+  const start = controls.draft.ingredientRegions?.find(Boolean)
   const position = {
     number: batch.candidates.indexOf(candidate) + 1,
     total: estimateCandidateCount(batch),
   }
 
   const buttonProps = { grows: true, disabled: isInputDelayed }
+  const pictureButton = <KeepAsPictureButton controls={controls} disabled={isInputDelayed} />
   const decisionButtons = !controls.hasEditorSession && (
     <>
       <Button {...buttonProps} label={t("scan.review.skip")} onPress={controls.skipRecipe} />
@@ -50,11 +52,7 @@ export function CandidateReview({ candidate }: { candidate: ScanCandidate }): Re
           />
         </>
       ) : (
-        <KeepAsPictureButton
-          pages={controls.pages}
-          disabled={isInputDelayed}
-          onPress={acceptRecipe}
-        />
+        pictureButton
       )}
     </>
   )
@@ -71,6 +69,7 @@ export function CandidateReview({ candidate }: { candidate: ScanCandidate }): Re
       footer={!isCompact && decisionButtons}
     >
       <ReviewLayout
+        startPosition={start ? (start.pageIndex + start.y) / controls.pages.length : 0}
         pages={controls.pages.map((page) => (
           <PageButton
             key={page.id}
@@ -91,6 +90,7 @@ export function CandidateReview({ candidate }: { candidate: ScanCandidate }): Re
         <CandidatePanels controls={controls} />
         {isCompact && <Row wraps>{decisionButtons}</Row>}
         {isCompact && regroupButton}
+        {hasRecipe && <Row>{pictureButton}</Row>}
         {hasRecipe && <RecognitionProgress mode="stack" />}
       </ReviewLayout>
       {isRegrouping && (

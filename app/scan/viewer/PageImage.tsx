@@ -32,7 +32,7 @@ export function PageImage(props: PageImageProps): ReactElement {
         <Image
           source={{ uri }}
           contentFit="contain"
-          cachePolicy="none"
+          cachePolicy="memory"
           allowDownscaling={false}
           onLoad={({ source }) => onAspectRatio?.(source.width / source.height)}
           style={StyleSheet.absoluteFill}

@@ -113,6 +113,11 @@ describe("ingredients", () => {
       ["1 egg", "1 can (14 oz.) Hilltop Condensed Milk"],
     ],
     [
+      "a line whose amount comes late",
+      "2 cups rolled oats\ngrated zest of 1\norange",
+      ["2 cups rolled oats", "grated zest of 1 orange"],
+    ],
+    [
       "section headings",
       "Base\n1 cup oats\nTopping\n2 apples",
       ["Base:", "1 cup oats", "Topping:", "2 apples"],

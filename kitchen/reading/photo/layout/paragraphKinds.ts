@@ -77,7 +77,7 @@ export function classifyParagraph(text: string): ParagraphKind {
   if (kind !== "unmeasured" && isDishName(phrase)) return "name"
   if (kind === "instruction" || isNumberedStep(text)) return "step"
   if (kind === "measured" || kind === "counted" || hasUnreadAmount(text)) return "ingredient"
-  if (kind === "unmeasured" && namesFood(text)) return "ingredient"
+  if (kind === "unmeasured" && (namesFood(text) || / of \p{N}/u.test(text))) return "ingredient"
   if (splitSentences(phrase).some((sentence) => classifyLine(sentence) === "instruction"))
     return "step"
   const isPhrase =

@@ -8,7 +8,7 @@ import { findTitles, isComponentHeading } from "./findTitles"
 import { isTitleCase, isUpperCase } from "./paragraphKinds"
 
 const NUTRITION_PATTERN =
-  /^(?:nutrition|(?:per|each) (?:serving|portion))|\d ?(?:calories|kcal|cal\b)/i
+  /^(?:nutrition|(?:per|each) (?:serving|portion))|\d ?(?:calories|kcal|cal\b)|\b(?:protein|fib(?:re|er)|carbs) \d|\d ?m?g\.? (?:sodium|cholesterol|carbo)/i
 
 /** The paragraphs of one recipe, by role. Logos, slogans and captions are in none. */
 export interface RecipeLayout {

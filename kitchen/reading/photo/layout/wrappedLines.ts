@@ -19,6 +19,8 @@ const MAX_TITLE_SIZE_RATIO = 1.22
 const UNFINISHED_PATTERN =
   /(?:\b(?:a|an|the|and|or|of|to|for|with|in|into|at|until|about|plus|from|finely|thinly|lightly|freshly)|[&-]|\([^)]*)$/i
 const QUALIFIER_PATTERN = /^(?:\(|(?:about|plus|or|to|for|if|as) )/
+const INGREDIENT_OPENING_PATTERN =
+  /^(?:\S+ ){0,3}(?:zest|juice|rind|peel) of\b|^(?:freshly ground|chopped fresh) /
 const DIMENSION_PATTERN = /^[\p{N}/. ]{1,6}-? ?(?:inch(?:es)?|in\.|cm|mm)(?: \S+){0,2}$/iu
 // The end of a food's name, which is no ingredient alone: "baking / powder".
 const NAME_ENDING_PATTERN =
@@ -76,6 +78,7 @@ function continuesIngredient(context: Context): boolean {
     if (line.kind === "step") return false
     return isComplete ? isWrapped && isInBrandName : isIndented(line, group[0])
   }
+  if (isComplete && INGREDIENT_OPENING_PATTERN.test(line.text)) return false
   if (!isComplete || !namesFood(line.text)) return true
   return isWrapped || (line.followsFullLine && NAME_ENDING_PATTERN.test(line.text))
 }
@@ -114,7 +117,7 @@ function continuesProse(context: Context): boolean {
   const { line, group, previous, next } = context
   if (previous.text.endsWith(":")) return false
   if (endsSentence(previous.text) && !startsLowerCase(line)) return continuesAfterSentence(context)
-  if (isUnfinished(previous)) return true
+  if (isUnfinished(previous) || (previous.text.endsWith(",") && startsLowerCase(line))) return true
   if (line.kind === "ingredient") {
     const isInStep = group.some(({ kind }) => kind === "step") || startsLowerCase(line)
     return isInStep && line.followsFullLine && next?.kind !== "ingredient"

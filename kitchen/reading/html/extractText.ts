@@ -20,6 +20,7 @@ const NON_TEXT_TAGS = new Set(
     " ",
   ),
 )
+const IRREGULAR_SPACE_PATTERN = /\s{2,}|[^\S ]/g
 
 export function isBlockElement(element: HtmlElement): boolean {
   return BLOCK_TAGS.has(element.tagName)
@@ -48,7 +49,8 @@ export function extractTextLines(root: HtmlElement, isExcluded?: ElementPredicat
   let containerDepth = 0
 
   function endLine(): void {
-    if (container) lines.push({ text: text.replace(/\s+/g, " ").trim(), element: container })
+    if (container)
+      lines.push({ text: text.replace(IRREGULAR_SPACE_PATTERN, " ").trim(), element: container })
     text = ""
     container = undefined
   }

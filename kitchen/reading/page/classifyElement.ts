@@ -13,7 +13,7 @@ const BOILERPLATE_WORDS = [
   "comments?|commentlist|reviews?|rating",
   "ads?|advert\\w*|promo|newsletter|subscribe",
   "share|sharing|sharedaddy|social|related|breadcrumbs?",
-  "caption|tooltip|nutri\\w+|equipment",
+  "caption|tooltip|nutri(?:ent|tion)\\w*|equipment",
 ].join("|")
 // Matches "post-comments", but not a name that states a condition, such as "has-comments".
 const BOILERPLATE_PATTERN = new RegExp(

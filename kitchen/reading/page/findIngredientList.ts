@@ -1,6 +1,7 @@
 import { isHeading } from "../../recipe/sections"
 import { stripBullet } from "../cleanLines"
 import { classifyLine, isIngredientLike, startsWithAmount } from "../text/classifyLine"
+import { parseSectionLabel } from "../text/sectionLabels"
 import { countItems } from "./countItems"
 import {
   EMPHASIS_LEVEL,
@@ -13,6 +14,7 @@ import {
 } from "./pageLines"
 
 const MIN_AMOUNT_SHARE = 0.3
+const MAX_UNNUMBERED_SENTENCE_LENGTH = 60
 const MIN_UNLABELED_SCORE = 6
 // Length beyond that of a normal list is no evidence: nutrition tables and catalogues are longer.
 const MAX_SCORE = 24
@@ -22,10 +24,11 @@ const REPLACEMENT_RATIO = 1.3
 
 const NUTRIENT =
   "(?:total |saturated )?(?:protein|fat|saturates|carb(?:ohydrate)?s?|sugars|fib(?:re|er)|sodium|cholesterol)"
-// Nutrition facts, prices, times, file sizes and the titles of round-ups.
+// Nutrition facts, prices, times, file sizes, unit switches and the titles of round-ups.
 const OTHER_FIGURE_PATTERNS = [
   new RegExp(`^[\\d.,]+ ?m?g ${NUTRIENT}(?:$|,| of which)|^${NUTRIENT}:? ?\\d`, "i"),
   /^[\d.,]+ ?(?:kcal|kj|calories|€)|^[$£€]\d|^\D{1,30}\d+ ?min\w*$|\d ?[KM]B\)?$/i,
+  /metric ?imperial|(?:imperial|customary) ?metric/i,
   /^\d+\+? (?:[\w'-]+ ){0,6}(?:recipes|ideas|ways|dishes|meals|dinners|desserts|comments|reviews)\b/i,
 ]
 
@@ -56,9 +59,24 @@ function isOtherFigure(line: PageLine): boolean {
   return isDetail(line) || OTHER_FIGURE_PATTERNS.some((pattern) => pattern.test(line.text))
 }
 
+/** A cheap test that spares most of an article's paragraphs from being classified. */
+function isNarrative(line: PageLine): boolean {
+  return (
+    line.text.length > MAX_UNNUMBERED_SENTENCE_LENGTH && isProse(line) && !/\p{N}/u.test(line.text)
+  )
+}
+
 function hasAmount(line: PageLine): boolean {
+  if (isNarrative(line)) return false
   if ((line.isControl || isHeadingTag(line)) && !isMarked(line)) return false
   return !line.labelKind && isIngredientLike(line.text) && !isOtherFigure(line)
+}
+
+/** True for "Ingredients for the sauce" below `label`. A plain label starts another list. */
+function isSubsectionLabel({ text, labelKind }: PageLine, label: PageLine): boolean {
+  return (
+    labelKind === "ingredients" && text !== label.text && parseSectionLabel(text)?.qualifier !== ""
+  )
 }
 
 function endsSegment(
@@ -67,9 +85,7 @@ function endsSegment(
   nextLine?: PageLine,
 ): boolean {
   const lastAmountLine = amountLines.at(-1)
-  // A second, different label opens a subsection: "Ingredients for the sauce".
-  if (line.labelKind)
-    return line.labelKind !== "ingredients" || !label || !lastAmountLine || label.text === line.text
+  if (line.labelKind) return !label || !lastAmountLine || !isSubsectionLabel(line, label)
   if (!lastAmountLine) return !label && (isHeadingTag(line) || isProse(line))
 
   const startsSubsection =
@@ -79,11 +95,11 @@ function endsSegment(
     (hasAmount(nextLine) ||
       (startsWithAmount(nextLine.text) && !isProse(nextLine)) ||
       /^(?:for|to) /i.test(line.text))
-  if (startsSubsection) return false
+  const continuesList = isListItem(line) && line.block.parent === lastAmountLine.block.parent
+  if (startsSubsection || continuesList) return false
   if (isMarked(line) || isMarked(lastAmountLine)) return isMarked(line) !== isMarked(lastAmountLine)
   if (isHeadingTag(line)) return (line.headingLevel ?? 0) <= (label?.headingLevel ?? EMPHASIS_LEVEL)
-  const continuesList = isListItem(line) && line.block.parent === lastAmountLine.block.parent
-  return isProse(line) && !continuesList && !hasAmount(line)
+  return isProse(line) && !hasAmount(line)
 }
 
 function splitIntoSegments(lines: PageLine[]): Segment[] {

@@ -6,6 +6,7 @@ import { parseJson } from "../../text/parseJson"
 // The cost of jsonrepair grows faster than its input, so a page has a budget of characters.
 const MAX_REPAIR_LENGTH = 60_000
 const MAX_TAG_LENGTH = 500
+const MAX_SUBTYPE_LENGTH = "ld&#x2b;".length
 
 /** Removes what surrounds the JSON (CDATA markers, a semicolon) and any HTML escaping of it. */
 function normalizeScript(script: string): string {
@@ -25,17 +26,26 @@ function repairJson(text: string): unknown {
   }
 }
 
+/** True where the "json" at `index` ends the JSON-LD media type in a script's start tag. */
+function isScriptTypeAt(html: string, index: number): boolean {
+  const precedingText = html.slice(Math.max(index - MAX_TAG_LENGTH, 0), index)
+  return (
+    /ld(?:\+|&#x2b;|&#43;)$/i.test(precedingText.slice(-MAX_SUBTYPE_LENGTH)) &&
+    /<script\s[^<>]*$/i.test(precedingText)
+  )
+}
+
 function listScripts(html: string): string[] {
   const scripts: string[] = []
-  const typePattern = /application(?:\/|&#x2f;)ld(?:\+|&#x2b;|&#43;)json[^<>]{0,500}>/gi
   const endPattern = /<\/script/gi
-  for (let match = typePattern.exec(html); match; match = typePattern.exec(html)) {
-    const precedingText = html.slice(Math.max(match.index - MAX_TAG_LENGTH, 0), match.index)
-    if (!/<script\s[^<>]*$/i.test(precedingText)) continue
-    endPattern.lastIndex = typePattern.lastIndex
+  // indexOf scans a page for a rare letter about ten times faster than a regular expression does.
+  for (let index = html.indexOf("json"); index >= 0; index = html.indexOf("json", index + 1)) {
+    if (!isScriptTypeAt(html, index)) continue
+    endPattern.lastIndex = index
     const endIndex = endPattern.exec(html)?.index ?? html.length
-    scripts.push(html.slice(typePattern.lastIndex, endIndex))
-    typePattern.lastIndex = endIndex
+    const text = html.slice(index, endIndex)
+    scripts.push(text.slice(text.indexOf(">") + 1))
+    index = endIndex
   }
   return scripts
 }

@@ -19,13 +19,14 @@ const WEIGHTS = {
   markup: 1,
   numbering: 0.5,
   followsIngredients: 0.6,
-  precedesIngredients: -0.7,
   imperatives: 1.2,
   ingredientNames: 1.5,
   timesAndHeat: 0.7,
   ingredientLines: -3,
 }
-const MIN_SCORE = 1
+const MIN_EVIDENCE = 1
+// Above the ingredients, a post often tells the method before its recipe card states it.
+const PRECEDING_SECTION_FACTOR = 0.3
 
 function measureShare(lines: PageLine[], isMatch: (line: PageLine) => boolean): number {
   return lines.filter(isMatch).length / lines.length
@@ -73,21 +74,20 @@ export function findMethod(
     const body = section.body.slice(0, MAX_SCORED_LINE_COUNT)
     const text = body.map((line) => line.text).join(" ")
     const distance = list ? openerIndex + 1 - list.endIndex : Infinity
-    return (
+    const evidence =
       WEIGHTS.label * measureLabel(lines[openerIndex]) +
       WEIGHTS.markup * Number(body[0].markedKind === "steps") +
       WEIGHTS.numbering * measureShare(body, isNumbered) +
       WEIGHTS.followsIngredients * Number(distance === 0 || distance === 1) +
-      WEIGHTS.precedesIngredients * Number(distance < 0) +
       WEIGHTS.imperatives * measureShare(body, isInstruction) +
       WEIGHTS.ingredientNames * measureCoverage(ingredientWords, new Set(listWords(text))) +
       WEIGHTS.timesAndHeat * Math.min((text.match(TIME_OR_HEAT_PATTERN)?.length ?? 0) / 2, 1) +
       WEIGHTS.ingredientLines * measureShare(body, isIngredientLine)
-    )
+    return (evidence - MIN_EVIDENCE) * (distance < 0 ? PRECEDING_SECTION_FACTOR : 1)
   }
 
   let bestSection: PageSection | undefined
-  let bestScore = MIN_SCORE
+  let bestScore = 0
   for (const openerIndex of listOpenerIndexes(lines, list)) {
     // A subsection may outscore the whole method, which must win.
     const enclosingBody = bestSection?.body.slice(1) ?? []

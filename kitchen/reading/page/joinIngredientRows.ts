@@ -2,6 +2,7 @@ import { findUnit } from "../../amounts/units"
 import { endsSentence } from "../cleanLines"
 import { listAncestors } from "../html/findElements"
 import type { HtmlElement } from "../html/parseHtml"
+import { isIngredientLike } from "../text/classifyLine"
 import { isDetailLabel } from "../text/parseDetails"
 import { countItems } from "./countItems"
 import type { PageLine } from "./pageLines"
@@ -58,15 +59,18 @@ function groupIntoRows(lines: PageLine[]): Row[] {
   return rows
 }
 
+function canBeCell({ text, labelKind, markedKind }: PageLine): boolean {
+  if (labelKind || isDetailLabel(text) || text.endsWith(":")) return false
+  return markedKind ? markedKind === "ingredients" : !endsSentence(text)
+}
+
 function canBeIngredient({ lines }: Row): boolean {
-  return lines.every(
-    ({ text, labelKind, markedKind }) =>
-      !labelKind &&
-      !isDetailLabel(text) &&
-      !text.endsWith(":") &&
-      (markedKind === "ingredients" ||
-        (!markedKind && !endsSentence(text) && text.length < MAX_CELL_LENGTH)),
+  if (!lines.every(canBeCell)) return false
+  // A long cell is a step after its number, unless it is the remark on a whole ingredient.
+  const hasLongCell = lines.some(
+    ({ text, markedKind }) => !markedKind && text.length >= MAX_CELL_LENGTH,
   )
+  return !hasLongCell || (isIngredientLike(lines[0].text) && !isAmountOnly(lines[0]))
 }
 
 function getGridKey({ element }: Row): string {
@@ -90,8 +94,7 @@ function joinRow({ element, lines }: Row): PageLine {
   }
 }
 
-/** Joins an ingredient's amount, name and remark where the page puts each in its own block. */
-export function joinIngredientRows(lines: PageLine[]): PageLine[] {
+function joinWrappedCells(lines: PageLine[]): PageLine[] {
   const rows = groupIntoRows(lines)
   const gridRowCounts = countItems(
     rows
@@ -108,4 +111,30 @@ export function joinIngredientRows(lines: PageLine[]): PageLine[] {
         : isGridRow || ROW_TAGS.has(row.element.tagName) || row.lines.some(isAmountOnly)
     return isOneIngredient && canBeIngredient(row) ? [joinRow(row)] : row.lines
   })
+}
+
+/** Below the ingredients' label, joins each amount to the next line: a CSS grid has no row elements. */
+function joinUnwrappedCells(lines: PageLine[]): PageLine[] {
+  const joinedLines: PageLine[] = []
+  let isBelowLabel = false
+  for (const line of lines) {
+    if (line.labelKind) isBelowLabel = line.labelKind === "ingredients"
+    const previous = joinedLines.at(-1)
+    const isName =
+      isBelowLabel &&
+      previous &&
+      previous.block.parent === line.block.parent &&
+      startsWithNumber(previous) &&
+      isAmountOnly(previous) &&
+      !startsWithNumber(line) &&
+      canBeCell(line)
+    if (isName) joinedLines.splice(-1, 1, { ...line, text: `${previous.text} ${line.text}` })
+    else joinedLines.push(line)
+  }
+  return joinedLines
+}
+
+/** Joins an ingredient's amount, name and remark where the page puts each in its own block. */
+export function joinIngredientRows(lines: PageLine[]): PageLine[] {
+  return joinUnwrappedCells(joinWrappedCells(lines))
 }

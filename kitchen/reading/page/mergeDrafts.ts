@@ -1,12 +1,9 @@
 import type { Draft } from "../../recipe/draft"
 import { isHeading } from "../../recipe/sections"
 import { endsSentence } from "../cleanLines"
-import { listWords } from "../text/vocabulary"
-import { measureCoverage } from "./compareText"
+import { containsText } from "./compareText"
 
 const MIN_AMOUNT_SHARE = 0.25
-// Some sites publish a summary, the first steps, the steps' titles, or the method as one paragraph.
-const MAX_SUMMARY_STEP_COUNT = 2
 const MAX_STEP_TITLE_LENGTH = 45
 
 function hasAmounts(ingredients: string[]): boolean {
@@ -19,13 +16,9 @@ function isStepTitle(step: string): boolean {
   return step.length <= MAX_STEP_TITLE_LENGTH && !step.endsWith("。")
 }
 
+/** Some sites publish a summary, the steps' titles, or the method as one paragraph. */
 function mayBeSummary(steps: string[]): boolean {
-  return steps.length <= MAX_SUMMARY_STEP_COUNT || steps.every(isStepTitle)
-}
-
-function containsText(lines: string[], otherLines: string[], minCoverage: number): boolean {
-  const words = new Set(listWords(lines.join(" ")))
-  return measureCoverage(listWords(otherLines.join(" ")), words) >= minCoverage
+  return steps.length <= 1 || steps.every(isStepTitle)
 }
 
 function measureLengthRatio(lines: string[], otherLines: string[]): number {

@@ -1,6 +1,7 @@
 import { formatHeading, isHeading } from "../../recipe/sections"
 import { endsSentence, stripStepNumber, tidyLine } from "../cleanLines"
 import { extractTextLines, isBlockElement } from "../html/extractText"
+import { listAncestors } from "../html/findElements"
 import type { HtmlElement } from "../html/parseHtml"
 import { isDetailLabel, parseDetails } from "../text/parseDetails"
 import { type SectionKind, getSectionKind } from "../text/sectionLabels"
@@ -74,7 +75,7 @@ export function listPageLines(root: HtmlElement): PageLine[] {
   return extractTextLines(root, isBoilerplate)
     .map(({ text, element }) => {
       const context = getContext(element)
-      return { ...context, text: tidyLine(text), labelKind: getLabelKind(text, context), element }
+      return { text: tidyLine(text), labelKind: getLabelKind(text, context), element, ...context }
     })
     .filter(({ text }) => /[\p{L}\p{N}]/u.test(text))
 }
@@ -83,8 +84,17 @@ export function isListItem(line: Pick<PageLine, "block">): boolean {
   return line.block.tagName === "li"
 }
 
+/** An absent `container` stands for the whole page. */
+export function isInside(line: PageLine, container: HtmlElement | undefined): boolean {
+  return !container || listAncestors(line.element).includes(container)
+}
+
 export function isHeadingTag({ headingLevel = EMPHASIS_LEVEL }: PageLine): boolean {
   return headingLevel < EMPHASIS_LEVEL
+}
+
+export function isTitle(line: PageLine): boolean {
+  return isHeading(line.text) || (line.headingLevel !== undefined && !endsSentence(line.text))
 }
 
 /** True for a yield or a time, and for its label. */

@@ -86,6 +86,64 @@ describe("JSON-LD", () => {
   })
 })
 
+describe("JSON-LD that omits lines of the page", () => {
+  const garnish = ["2 rashers bacon", "50 ml cream"]
+  const laterSteps = ["Grill the bacon until crisp.", "Swirl in the cream and serve."]
+  const ingredientList = `<h2>Ingredients</h2><ul>${buildItems(INGREDIENTS)}</ul>`
+  const garnishList = `<h3>Garnish</h3><ul>${buildItems(garnish)}</ul>`
+  const method = `<h2>Method</h2><ol>${buildItems(STEPS)}</ol>`
+  const readBody = (body) => readPage(buildJsonLd() + body, PAGE_URL)
+
+  test.each([
+    ["the last group", ingredientList + garnishList, [...INGREDIENTS, "Garnish:", ...garnish]],
+    [
+      "the first group",
+      `<div class="ingredients"><h2>Ingredients</h2>${garnishList}<h3>Soup</h3><ul>${buildItems(INGREDIENTS)}</ul></div>`,
+      ["Garnish:", ...garnish, "Soup:", ...INGREDIENTS],
+    ],
+    [
+      "the end of a list",
+      `<h2>Ingredients</h2><ul>${buildItems([...INGREDIENTS, ...garnish])}</ul>`,
+      [...INGREDIENTS, ...garnish],
+    ],
+  ])("is flagged and gains %s of ingredients", (_, list, ingredients) => {
+    expect(readBody(list + method)).toMatchObject({ ingredients, needsReview: true })
+  })
+
+  test.each([
+    ["list items", `<h2>Method</h2><ol>${buildItems([...STEPS, ...laterSteps])}</ol>`, laterSteps],
+    ["paragraphs", `<h2>Method</h2><p>${[...STEPS, ...laterSteps].join("<p>")}`, laterSteps],
+    [
+      "a section",
+      `${method}<h3>Garnish</h3><ol>${buildItems(laterSteps)}</ol>`,
+      ["Garnish:", ...laterSteps],
+    ],
+  ])("is flagged and gains later steps in %s", (_, section, addedSteps) => {
+    expect(readBody(ingredientList + section)).toMatchObject({
+      steps: [...STEPS, ...addedSteps],
+      needsReview: true,
+    })
+  })
+
+  test.each([
+    ["notes", `${ingredientList}${method}<h3>Notes</h3><ul>${buildItems(laterSteps)}</ul>`],
+    [
+      "a closing remark",
+      `${ingredientList}<h2>Method</h2><ol>${buildItems([...STEPS, "Leeks are at their best in winter."])}</ol>`,
+    ],
+    [
+      "the list in other units",
+      `${ingredientList}<ul>${buildItems(["450 g leeks", "9 g salt", "60 g bread", "14 g butter"])}</ul>${method}`,
+    ],
+    [
+      "a shop's products",
+      `${ingredientList}<h3>Shop the ingredients</h3><ul>${buildItems(["500 g Valley Farm Finest", "1 kg Miller's Choice"])}</ul>${method}`,
+    ],
+  ])("is not assumed where the page adds only %s", (_, body) => {
+    expect(readBody(body)).toEqual({ ...EXPECTED_DRAFT, sourceUrl: PAGE_URL })
+  })
+})
+
 describe("a recipe card beside JSON-LD", () => {
   const card = `<div class="card-ingredients"><h3>Ingredients</h3>
     <h4>Soup</h4><ul>${buildItems(INGREDIENTS.slice(0, 2))}</ul>

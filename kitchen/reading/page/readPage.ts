@@ -1,6 +1,7 @@
 import type { Draft } from "../../recipe/draft"
 import { listContentLines } from "../../recipe/sections"
 import { parseHtml } from "../html/parseHtml"
+import { addOmittedLines } from "./addOmittedLines"
 import { findEmbeddedJsonLd } from "./findEmbeddedJsonLd"
 import { findJsonLd } from "./findJsonLd"
 import { findMicrodata } from "./findMicrodata"
@@ -10,8 +11,9 @@ import { isCompleteDraft, mergeDrafts } from "./mergeDrafts"
 import { isSameTitle, readDocumentTitle } from "./pageMetadata"
 import { readPageLayout } from "./readPageLayout"
 import { readSchemaRecipes } from "./readSchemaRecipes"
-import { readRecipeCard } from "./recipeCard"
+import { type RecipeCard, readRecipeCard } from "./recipeCard"
 import { resolveWebUrl } from "./resolveWebUrl"
+import { showsFurtherLines } from "./showsFurtherLines"
 
 // A post may give a dish with its sauce and its side. More recipes than this make a listing.
 const MAX_POST_RECIPE_COUNT = 3
@@ -56,11 +58,18 @@ function readWholePage(html: string, url: string, jsonLdDrafts: Draft[]): Draft 
   const jsonLdDraft = chooseDraft(jsonLdDrafts, documentTitle)
   const microdataDraft = chooseDraft(microdataDrafts, documentTitle)
   const structuredDraft = microdataDraft ? mergeDrafts(jsonLdDraft, microdataDraft) : jsonLdDraft
-  const draft = mergeDrafts(structuredDraft, readPageLayout(root, url))
+  const layoutDraft = readPageLayout(root, url)
+  const draft = addOmittedLines(mergeDrafts(structuredDraft, layoutDraft), layoutDraft)
   if (!hasIngredients(draft) || (!structuredDraft && !isPlausibleRecipe(draft))) return undefined
   const isGuessed =
     draft.ingredients !== structuredDraft?.ingredients || draft.steps !== structuredDraft.steps
   return { ...draft, needsReview: isGuessed || draft.steps.length === 0 }
+}
+
+/** Adds the lines that the page displays and `draft` omits. Most pages need not be parsed for it. */
+function completeFromPage(draft: Draft, html: string, card: RecipeCard): Draft {
+  if (!showsFurtherLines(html, draft, card.ingredientLines)) return draft
+  return addOmittedLines(draft, readPageLayout(parseHtml(html), ""))
 }
 
 /** Reads the recipe on a web page, if it has one. `url` is "" for a saved file. */
@@ -68,12 +77,12 @@ export function readPage(html: string, url: string): Draft | undefined {
   const pageUrl = resolveWebUrl(url, "") ? url : ""
   const jsonLdDrafts = readJsonLdDrafts(html, pageUrl)
   const completeDrafts = jsonLdDrafts.filter(isCompleteDraft)
+  const card = readRecipeCard(html)
   const draft =
     countTitles(completeDrafts) === 1
-      ? completeDrafts[0]
+      ? completeFromPage(completeDrafts[0], html, card)
       : readWholePage(html, pageUrl, jsonLdDrafts)
   if (!draft) return undefined
-  const card = readRecipeCard(html)
   const ingredients = reconcileIngredients(draft.ingredients, card.ingredientLines)
   const hasAddedLines =
     listContentLines(ingredients).length > listContentLines(draft.ingredients).length

@@ -58,6 +58,41 @@ test.each([
       GRID_ROWS.map((cells) => wrapEach("div", cells)),
     )}</section>${METHOD_SECTION}`,
   ],
+  [
+    "a grid without row elements",
+    `<h2>Ingredients</h2><section>${wrapEach("div", GRID_ROWS.flat())}</section>${METHOD_SECTION}`,
+  ],
+  [
+    "amounts marked up by a nutrition plugin",
+    buildList(
+      GRID_ROWS.map(([amount, name]) => `<span class="nutricalc-amount">${amount}</span> ${name}`),
+    ) + METHOD_SECTION,
+  ],
+  [
+    "a class name on only one ingredient",
+    INGREDIENT_SECTION.replace("<li>Salt", '<li class="basic-ingredient">Salt') + METHOD_SECTION,
+  ],
+  [
+    "a second list of things to have ready",
+    `${INGREDIENT_SECTION}<h3>You will need</h3>${buildList(["1 square tin", "Baking paper"])}${METHOD_SECTION}`,
+  ],
+  [
+    "nutrition facts labelled in another language",
+    `${INGREDIENT_SECTION}<h3>Nährwerte</h3>${buildList(["12 g Fett", "4 g Eiweiß"])}${METHOD_SECTION}`,
+  ],
+  [
+    "a step that repeats its ingredients",
+    INGREDIENT_SECTION +
+      METHOD_SECTION.replace("</li>", "<div>100 g butter, 3 tbsp honey</div></li>"),
+  ],
+  [
+    "an advertisement's label among the steps",
+    INGREDIENT_SECTION + METHOD_SECTION.replace("</li>", "</li><li>Anzeige</li>"),
+  ],
+  [
+    "the method told once before the recipe",
+    `<h2>How to make it</h2>${wrapEach("p", ["Mix the oats, butter, honey and salt.", "Bake at 180° for 25 minutes."])}${INGREDIENT_SECTION}${wrapEach("p", STEPS)}`,
+  ],
   ["a copy for printing", (INGREDIENT_SECTION + METHOD_SECTION).repeat(2)],
   [
     "a story before the method",
@@ -78,6 +113,28 @@ test.each([
     steps: STEPS,
     needsReview: true,
   })
+})
+
+test.each([
+  ["the heading of a recipe card", "Flapjacks", "Flapjacks"],
+  ["a card's heading without its prefix", "Recipe: Flapjacks", "Flapjacks"],
+  ["the page's where the card's heading names no dish", "Let's get baking", "Honey Flapjacks"],
+])("the title is %s", (_, heading, expectedTitle) => {
+  const card = `<div><h2>${heading}</h2>${INGREDIENT_SECTION}${METHOD_SECTION}</div>`
+  expect(readArticle(card).title).toBe(expectedTitle)
+})
+
+test("joins a long remark to its ingredient", () => {
+  const remark = "the small porridge kind rather than jumbo, which will not hold together"
+  const list = INGREDIENT_SECTION.replace("</li>", `<div>${remark}</div></li>`)
+  expect(readArticle(list + METHOD_SECTION).ingredients[0]).toBe(`200 g oats ${remark}`)
+})
+
+test("reads an unlabelled method in another language above the ingredients", () => {
+  const steps = ["Smelt de boter met de honing in een pan.", "Bak alles 25 minuten in de oven."]
+  const list = buildList(["200 g havermout", "100 g boter", "50 g honing"])
+  const body = `<h2>Zo gaat het</h2>${wrapEach("p", steps)}<h2>Ingrediënten</h2>${list}`
+  expect(readArticle(body).steps).toEqual(steps)
 })
 
 test("keeps ingredient headings", () => {

@@ -2,9 +2,11 @@ import type { Draft } from "../../recipe/draft"
 import type { HtmlElement } from "../html/parseHtml"
 import { type Details, isDetailLabel, parseDetails } from "../text/parseDetails"
 import { cleanIngredients, cleanSteps } from "./cleanRecipeLines"
+import { findCardTitle } from "./findCardTitle"
 import { findIngredientList } from "./findIngredientList"
 import { findMethod } from "./findMethod"
 import { joinIngredientRows } from "./joinIngredientRows"
+import { markStepIngredients } from "./markStepIngredients"
 import { type PageLine, listPageLines } from "./pageLines"
 import { findImageUrl, findMetaContent, findPageTitle } from "./pageMetadata"
 import { readSections } from "./readSections"
@@ -25,12 +27,13 @@ function readDetails(lines: PageLine[]): Details {
 export function readPageLayout(root: HtmlElement, url: string): Draft {
   const lines = joinIngredientRows(listPageLines(root))
   const list = findIngredientList(lines)
-  const method = findMethod(lines, list)
+  const method = findMethod(markStepIngredients(lines, list), list)
   const startIndex = list?.startIndex ?? lines.length
   const endIndex = Math.max(list?.endIndex ?? 0, method?.endIndex ?? 0)
   const notes =
     lines[endIndex]?.labelKind === "notes" ? readSections(lines, endIndex).at(0) : undefined
-  const title = findPageTitle(root, lines.slice(0, startIndex))
+  const pageTitle = findPageTitle(root, lines.slice(0, startIndex))
+  const title = (list && method && findCardTitle(lines, list, method, pageTitle)) ?? pageTitle
   return {
     title,
     ingredients: cleanIngredients(list?.ingredients ?? []),

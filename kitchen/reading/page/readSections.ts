@@ -1,9 +1,16 @@
-import { isHeading } from "../../recipe/sections"
-import { endsSentence, stripStepNumber } from "../cleanLines"
+import { stripStepNumber } from "../cleanLines"
 import { findElement, listAncestors } from "../html/findElements"
-import type { HtmlElement } from "../html/parseHtml"
 import { classifyLine } from "../text/classifyLine"
-import { type PageLine, formatLine, isDetail, isListItem, isProse } from "./pageLines"
+import { isGeneratedLine } from "../text/surroundings"
+import {
+  type PageLine,
+  formatLine,
+  isDetail,
+  isInside,
+  isListItem,
+  isProse,
+  isTitle,
+} from "./pageLines"
 
 // The most lines of other content, such as an advertisement, between two paragraphs.
 const MAX_GAP_LINE_COUNT = 16
@@ -30,16 +37,8 @@ export function isInstruction(line: PageLine): boolean {
   return classifyLine(stripStepNumber(line.text)) === "instruction"
 }
 
-function isInside(line: PageLine, container: HtmlElement | undefined): boolean {
-  return !container || listAncestors(line.element).includes(container)
-}
-
-function isTitle(line: PageLine): boolean {
-  return isHeading(line.text) || (line.headingLevel !== undefined && !endsSentence(line.text))
-}
-
 function isBodyText(line: PageLine): boolean {
-  if (line.isControl || isTitle(line)) return false
+  if (line.isControl || isTitle(line) || isGeneratedLine(line.text)) return false
   if (isDetail(line)) return isInstruction(line)
   return isListItem(line) || classifyLine(line.text) !== "aside"
 }

@@ -26,7 +26,8 @@ const LABELS: Record<SectionKind, string[]> = {
     "how to(?: (?:make|prepare|cook|do)(?: it| them)?)?|to (?:make|prepare)(?: it| them)?",
     "zubereitung|anleitung|etapes|preparacion|elaboracion|instrucciones|pasos|preparacao",
     "preparazione|procedimento|istruzioni|modo de (?:preparo|preparacao|preparacion|fazer)",
-    "bereiding(?:swijze)?|werkwijze|fremgangsma[dt]e|gor sa har|instruktioner|ohje",
+    "(?:voor)?bereid(?:en|ing)|bereidingswijze|werkwijze|vorbereitung|(?:und )?so geht'?s",
+    "fremgangsma[dt]e|gor sa har|(?:slik|sadan|sa har) gj?or du(?: det)?|instruktioner|ohje",
     "przygotowanie|sposob przygotowania|postup|elkeszites|yapilisi|做法|作り方",
   ],
   notes: [
@@ -34,9 +35,12 @@ const LABELS: Record<SectionKind, string[]> = {
     "variations?|substitutions?|storage|(?:special )?equipment|nb",
     "nutrition(?:al)?(?: facts| info| information)?(?: per serving)?",
     "(?:my )?(?:gear|links|socials)|chapters|timestamps|comments|reviews|(?:related|more) recipes",
-    "you (?:may|might) also like",
+    "you (?:may|might) also like|(?:shop|buy|order) (?:the |this )?(?:ingredients|recipe)",
     "tipps?|hinweise?|notizen|anmerkungen|astuces?|conseils?|remarques?|notas?|consejos?",
     "consigli|dicas?|opmerkingen|uwagi",
+    "(?:kitchen |special )?(?:tools|utensils)|(?:besonderes )?zubehor|utensili(?:en|os)|ustensiles",
+    "nahrwerte?|voedingswaarden?|nae?rings(?:innhold|indhold|varden?)|valeurs nutritionnelles",
+    "valori nutrizionali|informac(?:ion|ao) nutricional",
   ],
 }
 

@@ -11,7 +11,8 @@ const GENERATED_PATTERN = combinePatterns([
   /^(?:date|sent): .{0,40}\d:\d\d.{0,20}$/,
   /^<?(?:media|image|video|sticker) omitted>?$/,
   /^(?:(?:jump to|print|pin|save|rate|share|email)(?: this)?(?: recipe| video| it)?[ |·•-]{0,3}){1,6}$/,
-  /^(?:page \d+ of \d+|advertisement|skip to (?:main )?content|add (?:all )?to (?:shopping )?list)$/,
+  /^(?:advertisement|anzeige|werbung|publicité|publicidade?|pubblicità|advertentie|annon[sc]e?)$/,
+  /^(?:page \d+ of \d+|skip to (?:main )?content|add (?:all )?to (?:shopping )?list)$/,
   /^(?:cook mode|(?:cook mode ?)?(?:prevent your screen from going dark|\(?keep screen awake\)?))$/,
   /^(?:scale ?)?(?:(?:\d|1\/2|½)x ?){2,4}$|^(?:(?:us customary|metric)[ /–-]{0,3}){2}$/,
 ])

@@ -1,6 +1,7 @@
+import { t } from "@/i18n"
 import { defineStyle, useTheme } from "@/theme"
 import type { ReactElement } from "react"
-import { Platform, Pressable, Switch } from "react-native"
+import { Platform, Pressable, Switch, View, type ViewStyle } from "react-native"
 import { Row } from "./Flex"
 import { Text } from "./Text"
 
@@ -16,7 +17,7 @@ export function SwitchRow(props: SwitchRowProps): ReactElement {
   const { label, help, value, onChange, disabled } = props
   const theme = useTheme()
   const { colors } = theme
-  const browserProps = { activeThumbColor: colors.accentPressed, style: { width: 64, height: 34 } }
+  const browserProps = { activeThumbColor: "white", style: { width: 64, height: 34 } }
   return (
     <Row>
       <Pressable
@@ -32,19 +33,26 @@ export function SwitchRow(props: SwitchRowProps): ReactElement {
           </Text>
         ) : null}
       </Pressable>
-      <Switch
-        aria-label={label}
-        value={value}
-        disabled={disabled}
-        onValueChange={onChange}
-        trackColor={{ false: colors.outline, true: colors.accent }}
-        ios_backgroundColor={colors.outline}
-        thumbColor="white"
-        {...Platform.select({ web: browserProps })}
-      />
+      <View style={$control}>
+        <Switch
+          aria-label={label}
+          value={value}
+          disabled={disabled}
+          onValueChange={onChange}
+          trackColor={{ false: colors.outline, true: colors.accent }}
+          ios_backgroundColor={colors.outline}
+          thumbColor="white"
+          {...Platform.select({ web: browserProps })}
+        />
+        <Text aria-hidden variant="small" color={value ? "accent" : "textMuted"}>
+          {t(value ? "common.on" : "common.off")}
+        </Text>
+      </View>
     </Row>
   )
 }
+
+const $control: ViewStyle = { alignItems: "center" }
 
 const $label = defineStyle(({ controlHeight }) => ({
   flex: 1,

@@ -39,6 +39,9 @@
         outline: 3px solid var(--focus-color);
         outline-offset: 2px;
       }
+      html :is(input, textarea):focus-visible {
+        outline-offset: -2px;
+      }
       html [tabindex="-1"]:focus-visible {
         outline: none;
       }

@@ -38,7 +38,10 @@ export function CategoryNameDialog(props: CategoryNameDialogProps): ReactElement
 
   async function saveName({ name }: { name: string }): Promise<void> {
     const result = category
-      ? await patchRecords(context.records, "category", category.recordIds, { name })
+      ? await patchRecords(context.records, "category", category.recordIds, {
+          name,
+          isFromSamples: false,
+        })
       : await attemptWrite(() => createCategory(name))
     if (result.kind === "ok") onClose()
     else setError("name", { message: t(`common.failure.${result.kind}`) })

@@ -2,8 +2,10 @@ import { useAppContext } from "@/hooks/useAppContext"
 import { useRecipe } from "@/hooks/useLibrary"
 import { useNotices } from "@/hooks/useNotices"
 import { getDraftFromRecipe } from "@/kitchen/recipe/getDraftFromRecipe"
-import type { Recipe } from "@/kitchen/recipe/recipe"
+import { type Recipe, listImageRefs } from "@/kitchen/recipe/recipe"
+import { attemptWrite } from "@/services/contracts/storage"
 import { saveEditedRecipe } from "@/services/records/draftWrites"
+import { deleteUnreferencedImages } from "@/services/records/storageCleanup"
 import { type EditorSession, createEditorSessionStore } from "@/stores/editorSessionStore"
 import { editorSchema } from "@/validators/editorSchema"
 import { type EditorValues, createEditorValues, parseEditorValues } from "@/validators/editorValues"
@@ -58,17 +60,26 @@ export function useEditorSession(id: string): EditorSessionControls {
     })
   }, [defaultValues, form, id, removeSession, reportWrite, resumedSession, session, storeSession])
 
-  async function closeSession(): Promise<void> {
+  /** Also deletes the images that only the session, or the replaced version, used. */
+  async function closeSession(savedImageRefs: string[] = []): Promise<void> {
     isClosed.current = true
     await removeSession(id)
+    const candidateRefs = [recipe, session, form.getValues()]
+      .flatMap((content) => listImageRefs({ pages: [], ...content }))
+      .filter((imageRef) => !savedImageRefs.includes(imageRef))
+    if (hasUnsavedChanges)
+      void attemptWrite(() => deleteUnreferencedImages(context.services, candidateRefs))
   }
 
   async function saveValues(values: EditorValues): Promise<boolean> {
-    if (hasUnsavedChanges) {
-      const input = { ...session, ...parseEditorValues(values) }
-      if (!reportWrite(await saveEditedRecipe(context, input, session.baseRev))) return false
+    const input = { pages: [], ...session, ...parseEditorValues(values) }
+    if (
+      hasUnsavedChanges &&
+      !reportWrite(await saveEditedRecipe(context, input, session.baseRev))
+    ) {
+      return false
     }
-    await closeSession()
+    await closeSession(listImageRefs(input))
     return true
   }
 

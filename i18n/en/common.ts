@@ -8,6 +8,8 @@ export const common = {
   dismiss: "OK",
   done: "Done",
   edit: "Edit",
+  off: "Off",
+  on: "On",
   print: "Print",
   remove: "Remove",
   save: "Save",

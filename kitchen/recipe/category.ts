@@ -5,6 +5,8 @@ export const MAX_CATEGORY_NAME_LENGTH = 60
 export interface CategoryFields {
   name: string
   sortOrder: number
+  /** Created with the sample recipes, and deleted with them unless another recipe uses it. */
+  isFromSamples?: boolean
 }
 
 /** All category records that share a name. Two devices can each create one before they sync. */
@@ -33,10 +35,17 @@ export function groupCategories(entries: (CategoryFields & { id: string })[]): C
   const sortedEntries = [...entries].sort(
     (first, second) => first.sortOrder - second.sortOrder || (first.id < second.id ? -1 : 1),
   )
-  for (const { id, name, sortOrder } of sortedEntries) {
+  for (const { id, name, sortOrder, isFromSamples } of sortedEntries) {
     const category = categoriesByKey.get(getCategoryKey(name))
     if (category) category.recordIds.push(id)
-    else categoriesByKey.set(getCategoryKey(name), { id, name, sortOrder, recordIds: [id] })
+    else
+      categoriesByKey.set(getCategoryKey(name), {
+        id,
+        name,
+        sortOrder,
+        isFromSamples,
+        recordIds: [id],
+      })
   }
   return [...categoriesByKey.values()]
 }

@@ -16,7 +16,7 @@ export interface WriteContext {
   services: Pick<CoreServices, "storage" | "system">
 }
 
-async function loadCategories(records: RecordRepository): Promise<Category[]> {
+export async function loadCategories(records: RecordRepository): Promise<Category[]> {
   const { storedRecords } = await records.loadRecords("category")
   return groupCategories(listCurrentVersions(storedRecords.map((stored) => stored.record)))
 }
@@ -29,6 +29,7 @@ function fitCategoryName(name: string): string {
 export async function ensureCategories(
   { records, services }: WriteContext,
   names: readonly string[],
+  origin?: Pick<CategoryFields, "isFromSamples">,
 ): Promise<Map<string, string>> {
   const idsByName = new Map<string, string>()
   if (names.length === 0) return idsByName
@@ -39,14 +40,14 @@ export async function ensureCategories(
     const firstSortOrder = (categories.at(-1)?.sortOrder ?? 0) + 1
     const newFieldsById: Record<string, CategoryFields> = {}
 
-    for (const [index, requestedName] of [...new Set(names)].entries()) {
+    for (const [index, requestedName] of [...new Set(names)].sort().entries()) {
       const name = fitCategoryName(requestedName)
       if (name === "") continue
       let id = idsByKey.get(getCategoryKey(name))
       if (!id) {
         id = services.system.createId()
         idsByKey.set(getCategoryKey(name), id)
-        newFieldsById[id] = { name, sortOrder: firstSortOrder + index }
+        newFieldsById[id] = { ...origin, name, sortOrder: firstSortOrder + index }
       }
       idsByName.set(requestedName, id)
     }

@@ -1,6 +1,7 @@
 import { createDraft } from "@/test/builders/recipe"
 import { createWriteContext } from "@/test/builders/writeContext"
 import { expect, test } from "vitest"
+import { ensureCategories, loadCategories } from "./categoryWrites"
 import { addRecipes, saveEditedRecipe } from "./draftWrites"
 import { addSampleRecipes, removeSampleRecipes } from "./sampleWrites"
 
@@ -64,4 +65,16 @@ test("an edited sample is not deleted with the samples", async () => {
   await saveEditedRecipe(context, { ...createInput(), id, sourceType: "sample" }, rev)
   await removeSampleRecipes(context, await context.loadRecipes())
   expect(await context.loadRecipes()).toMatchObject([{ id }])
+})
+
+test("deleting the samples keeps only the categories that the user made or uses", async () => {
+  const context = createWriteContext()
+  await ensureCategories(context, ["Breakfast"])
+  await addSampleRecipes(context)
+  await addRecipes(context, [createInput({ categoryNames: ["Baking"] })])
+  await removeSampleRecipes(context, await context.loadRecipes())
+  expect(await loadCategories(context.records)).toMatchObject([
+    { name: "Breakfast" },
+    { name: "Baking" },
+  ])
 })

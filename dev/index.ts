@@ -10,7 +10,7 @@ async function startDevApp(): Promise<void> {
   const services = createBrowserServices()
   startApp({
     ...services,
-    ...createDevImportingServices(services, origins.relayOrigin),
+    ...createDevImportingServices(origins.relayOrigin),
     ...createDevSyncServices(services, origins.driveOrigin),
   })
 }

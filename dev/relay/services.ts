@@ -1,13 +1,11 @@
+import { createBridgedLinkFetcher } from "@/services/browser/extension/createBridgedLinkFetcher"
 import type { Services } from "@/services/contracts"
 import { deserializeLinkReply } from "@/services/links/linkMessages"
 
-/** Replaces the browser's link fetcher with one that goes through the relay. */
-export function createDevImportingServices(
-  _services: Services,
-  relayOrigin: string,
-): Pick<Services, "links"> {
+/** Fetches links through the relay, unless the browser button is allowed to fetch them. */
+export function createDevImportingServices(relayOrigin: string): Pick<Services, "links"> {
   return {
-    links: {
+    links: createBridgedLinkFetcher({
       async fetchLink(request, signal) {
         try {
           const body = JSON.stringify(request)
@@ -17,6 +15,6 @@ export function createDevImportingServices(
           return { kind: signal?.aborted ? "cancelled" : "network-error" }
         }
       },
-    },
+    }),
   }
 }

@@ -15,6 +15,18 @@ import type { BackgroundContext } from "./context"
 import { deliverClipFirst, scheduleRetry } from "./delivery"
 import { type ShowView, buildSavingView, buildSettingsView } from "./views"
 
+const CAPTURE_RETRY_DELAY_MS = 150
+
+/** Retries once, because the `activeTab` grant can reach a busy tab after the injection does. */
+async function captureTab(tabId: number): Promise<PageSnapshot | undefined> {
+  const runCapture = (): Promise<PageSnapshot | undefined> =>
+    runInTab(tabId, capturePage, [APP_ATTRIBUTE, MAX_LINK_BYTES])
+  const page = await runCapture()
+  if (page) return page
+  await new Promise((resolve) => setTimeout(resolve, CAPTURE_RETRY_DELAY_MS))
+  return runCapture()
+}
+
 async function openVideo(
   context: BackgroundContext,
   tabId: number,
@@ -56,7 +68,7 @@ export async function clipTab(
   showView: ShowView,
 ): Promise<View> {
   const { tabId, scope } = command
-  const page = await runInTab(tabId, capturePage, [APP_ATTRIBUTE, MAX_LINK_BYTES])
+  const page = await captureTab(tabId)
   if (!page || !resolveWebUrl(page.url, "")) return { kind: "notice", name: "unreadable-page" }
   if (page.hasAppAttribute) {
     return { ...(await buildSettingsView(context)), candidateAppUrl: new URL(".", page.url).href }

@@ -74,7 +74,8 @@ export const extensionPopup = {
       heading: "Your Butterdish page",
       connected: "Connected to {{host}}. Click the butter dish on any recipe to save it.",
       offer: "Is {{host}} your Butterdish? The recipes that you save will open there.",
-      missing: "Open your Butterdish page, then click the butter dish at the top of the browser.",
+      missing:
+        "Open your Butterdish page, then click the butter dish at the top of the browser. If it is not there, click the jigsaw piece and pin Butterdish.",
       connect: "Connect to this page",
       disconnect: "Forget that page",
     },
@@ -89,7 +90,7 @@ export const extensionPopup = {
       heading: "Pasted links",
       allowed: "Butterdish can read the links that you paste into it.",
       missing:
-        "Your browser will ask about all websites. The button fetches only recipes and their pictures, and never uses your logins.",
+        "Your browser will ask about all websites. Only recipes and pictures are fetched, without your logins.",
       allow: "Allow reading links",
       forbid: "Stop reading links",
     },

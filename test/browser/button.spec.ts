@@ -48,13 +48,14 @@ test.describe("with Drive @button", () => {
   }) => {
     const { settingsPage } = devButton
     const getBadgeText = () => settingsPage.evaluate(() => chrome.action.getBadgeText({}))
-    site.drive.getDrive().injectFault = () => ({ kind: "offline" })
-    const popup = await clickButtonAt(devButton, `${sampleSite.origin}/recipe`)
+    const tab = await devButton.openTab(`${sampleSite.origin}/recipe`)
+    await devButton.context.setOffline(true)
+    const popup = await devButton.clickButton(tab)
     await expect(getScreenTitle(popup)).toHaveText("Waiting to be saved")
     await expect.poll(getBadgeText).toBe("1")
     await popup.close()
 
-    site.drive.getDrive().injectFault = undefined
+    await devButton.context.setOffline(false)
     await settingsPage.evaluate(async () => {
       const [retryAlarm] = await chrome.alarms.getAll()
       await chrome.alarms.create(retryAlarm.name, { when: Date.now() })

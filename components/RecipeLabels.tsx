@@ -16,7 +16,7 @@ interface LabelProps {
 }
 
 /** A small pill that is not pressable. */
-export function Label({ text, backgroundColor, color }: LabelProps): ReactElement {
+function Label({ text, backgroundColor, color }: LabelProps): ReactElement {
   return (
     <View style={[$label(useTheme()), { backgroundColor }]}>
       <Text variant="small" color={color}>

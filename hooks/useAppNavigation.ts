@@ -4,7 +4,7 @@ import type {
   NativeStackScreenProps,
 } from "@react-navigation/native-stack"
 
-/** Each area's `routes.ts` adds its screens to `ReactNavigation.RootParamList`. */
+/** The routes are declared in `app/navigation/routeParams.d.ts`. */
 export type RouteParams = {
   [Name in keyof ReactNavigation.RootParamList]: ReactNavigation.RootParamList[Name]
 }

@@ -1,4 +1,4 @@
-import { CancelledError, type ReportProgress } from "@/kitchen/text/writeChunk"
+import { CancelledError, type ReportProgress } from "@/kitchen/text/progress"
 import { useEffect, useRef, useState } from "react"
 
 const PROGRESS_INTERVAL_MS = 150

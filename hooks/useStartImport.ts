@@ -22,7 +22,7 @@ export function useStartImport(): (input: ImportInput, mode?: "push" | "replace"
 
   return useCallback(
     async ({ text, sourceUrl, title, description }, mode = "push") => {
-      const { interpretText } = await import("@/services/transfer/fileLogic")
+      const { interpretText } = await import("@/services/lazyLogic")
       const result = interpretText(text, sourceUrl)
       switch (result.kind) {
         case "recipe":

@@ -24,7 +24,7 @@ export function useRestore(
   const [state, setState] = useState<RestoreState>({ kind: "opening" })
 
   useEffect(() => {
-    import("@/services/transfer/fileLogic")
+    import("@/services/lazyLogic")
       .then(({ openBackup }) => openBackup(file))
       .then(setState, () => setState({ kind: "unreadable" }))
   }, [file])

@@ -3,6 +3,7 @@ import { useAsyncAction } from "@/hooks/useAsyncAction"
 import { useConfirmation, useNotices } from "@/hooks/useNotices"
 import type { ProgressTask } from "@/hooks/useProgressTask"
 import { t } from "@/i18n"
+import { saveBackup } from "@/services/backup/saveBackup"
 import { createBackupStore } from "@/stores/backupStore"
 
 export function useSaveBackup(task: ProgressTask): () => Promise<void> {
@@ -21,7 +22,6 @@ export function useSaveBackup(task: ProgressTask): () => Promise<void> {
   }
 
   const [runBackup] = useAsyncAction(async () => {
-    const { saveBackup } = await import("../sharing/lazyExports")
     const result = await task.runTask((reportProgress) => saveBackup(services, reportProgress))
     const { kind, missingImageCount } = result
     if (kind === "too-large") return showError(t("backup.tooLarge"))

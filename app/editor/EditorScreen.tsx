@@ -1,20 +1,17 @@
 import { Banner } from "@/components/Banner"
 import { Button } from "@/components/Button"
 import { FieldError } from "@/components/FieldError"
-import { Column, Row } from "@/components/Flex"
-import { Screen } from "@/components/Screen"
 import { showToast } from "@/components/Toasts"
 import { type RouteProps, useAppNavigation } from "@/hooks/useAppNavigation"
 import { useAsyncAction } from "@/hooks/useAsyncAction"
-import { useLayout } from "@/hooks/useLayout"
 import { useLeaveGuard } from "@/hooks/useLeaveGuard"
 import { t } from "@/i18n"
 import type { EditorValues } from "@/validators/editorValues"
 import type { ReactElement } from "react"
 import { FormProvider } from "react-hook-form"
 import { View, type ViewStyle } from "react-native"
-import { ScannedPagesPanel } from "../scan/ScannedPagesPanel"
 import { EditorFields } from "./EditorFields"
+import { EditorLayout } from "./EditorLayout"
 import { PasteRecipeButton } from "./PasteRecipeButton"
 import { useEditorSession } from "./useEditorSession"
 
@@ -23,7 +20,6 @@ function Editor({ id }: { id: string }): ReactElement {
   const { form, session, hasUnsavedChanges, saveValues, closeSession } = useEditorSession(id)
   const { pages = [], message } = session
   const isNew = !session.baseRev
-  const showsPagesBeside = useLayout().isWide && pages.length > 0
   const releaseGuard = useLeaveGuard(
     hasUnsavedChanges,
     {
@@ -52,12 +48,10 @@ function Editor({ id }: { id: string }): ReactElement {
     void closeSession()
   }
 
-  const Container = showsPagesBeside ? Row : Column
   return (
-    <Screen
+    <EditorLayout
       title={t(isNew ? "editor.newTitle" : "editor.editTitle")}
-      leading="none"
-      width={showsPagesBeside ? "wide" : "reading"}
+      pages={pages}
       footer={
         <>
           {Object.keys(errors).length > 0 && (
@@ -78,19 +72,10 @@ function Editor({ id }: { id: string }): ReactElement {
     >
       {message ? <Banner message={message} /> : null}
       <PasteRecipeButton session={session} onBeforeLeave={closeIfUntouched} />
-      <Container gap="lg" style={showsPagesBeside && $columns}>
-        {pages.length > 0 && (
-          <Column fills={showsPagesBeside}>
-            <ScannedPagesPanel pages={pages} />
-          </Column>
-        )}
-        <Column fills={showsPagesBeside} gap="lg">
-          <FormProvider {...form}>
-            <EditorFields pages={pages} />
-          </FormProvider>
-        </Column>
-      </Container>
-    </Screen>
+      <FormProvider {...form}>
+        <EditorFields pages={pages} />
+      </FormProvider>
+    </EditorLayout>
   )
 }
 
@@ -99,5 +84,3 @@ export function EditorScreen({ route }: RouteProps<"Editor">): ReactElement {
 }
 
 const $errorSummary: ViewStyle = { width: "100%" }
-
-const $columns: ViewStyle = { alignItems: "flex-start" }

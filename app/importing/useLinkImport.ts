@@ -94,7 +94,7 @@ export function useLinkImport(): LinkImportControls {
     const stage = parseVideoLink(request.url) ? "linkedRecipe" : "page"
     setState({ kind: "running", stage, fraction: 0 })
     try {
-      const { importLink } = await import("@/services/transfer/fileLogic")
+      const { importLink } = await import("@/services/lazyLogic")
       const result = await importLink(createJob(signal), request)
       if (signal.aborted) return
       // A short link reveals its target only when it is fetched.

@@ -1,24 +1,20 @@
-import { createLazyComponent } from "@/components/createLazyComponent"
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
 import type { ComponentType, ReactElement } from "react"
 import { Platform } from "react-native"
 import { AddScreen } from "../add/AddScreen"
 import { LibraryScreen } from "../library/LibraryScreen"
 import { Scene } from "./Scene"
+import { createLazyScreen } from "./createLazyScreen"
 import { TABS, type TabName, type TabParams } from "./tabs"
 
 const Tabs = createBottomTabNavigator<TabParams>()
 
 const TAB_SCREENS: Record<TabName, ComponentType> = {
   Recipes: LibraryScreen,
-  Categories: createLazyComponent(
-    async () => (await import("../categories/CategoriesScreen")).CategoriesScreen,
-  ),
-  Pantry: createLazyComponent(async () => (await import("../pantry/PantryScreen")).PantryScreen),
+  Categories: createLazyScreen("CategoriesScreen"),
+  Pantry: createLazyScreen("PantryScreen"),
   Add: AddScreen,
-  Settings: createLazyComponent(
-    async () => (await import("../settings/SettingsScreen")).SettingsScreen,
-  ),
+  Settings: createLazyScreen("SettingsScreen"),
 }
 
 /** The five root screens. `AppLayout` draws the drawer or sidebar in place of a tab bar. */

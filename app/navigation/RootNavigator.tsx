@@ -10,6 +10,7 @@ import { HomeTabs } from "./HomeTabs"
 import { Scene } from "./Scene"
 import { browserLinking } from "./browserLinking"
 import { stackRoutes } from "./stackRoutes"
+import { usePreloading } from "./usePreloading"
 
 const Stack = createNativeStackNavigator()
 
@@ -17,6 +18,7 @@ const Stack = createNativeStackNavigator()
 const PRESENTATION = Platform.OS === "web" ? "transparentModal" : "card"
 
 export function RootNavigator(): ReactElement {
+  usePreloading()
   const { isDark, colors } = useTheme()
   const animation = useReducedMotion() ? "none" : "default"
   const containerTheme = useMemo(

@@ -1,5 +1,4 @@
 import type { IconName } from "@/components/Icon"
-import type { NavigatorScreenParams } from "@react-navigation/native"
 
 export const TABS = [
   { name: "Recipes", path: "", icon: "book-outline" },
@@ -14,12 +13,4 @@ export type TabName = (typeof TABS)[number]["name"]
 export type TabParams = Record<Exclude<TabName, "Recipes">, undefined> & {
   /** `filter` is a category id or "favorites". */
   Recipes: { filter?: string } | undefined
-}
-
-declare global {
-  namespace ReactNavigation {
-    interface RootParamList {
-      Home: NavigatorScreenParams<TabParams> | undefined
-    }
-  }
 }

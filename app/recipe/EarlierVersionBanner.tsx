@@ -1,13 +1,11 @@
 import { Banner } from "@/components/Banner"
 import { Button } from "@/components/Button"
-import { createLazyComponent } from "@/components/createLazyComponent"
 import { t } from "@/i18n"
 import type { Recipe } from "@/kitchen/recipe/recipe"
 import { type ReactElement, useState } from "react"
+import { createLazyScreen } from "../navigation/createLazyScreen"
 
-const EarlierVersionDialog = createLazyComponent(
-  async () => (await import("./EarlierVersionDialog")).EarlierVersionDialog,
-)
+const EarlierVersionDialog = createLazyScreen("EarlierVersionDialog")
 
 export function EarlierVersionBanner({ recipe }: { recipe: Recipe }): ReactElement {
   const [isOpen, setIsOpen] = useState(false)

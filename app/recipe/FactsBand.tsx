@@ -1,7 +1,6 @@
 import { Row } from "@/components/Flex"
 import { ScaleControl } from "@/components/ScaleControl"
 import { Text } from "@/components/Text"
-import { t } from "@/i18n"
 import { formatTimes } from "@/i18n/formatTimes"
 import type { Recipe } from "@/kitchen/recipe/recipe"
 import { defineStyle, useTheme } from "@/theme"

@@ -5,13 +5,13 @@ import { MissingRecipeScreen } from "@/components/MissingRecipeScreen"
 import { Panel } from "@/components/Panel"
 import { Screen } from "@/components/Screen"
 import { Text } from "@/components/Text"
-import { createLazyComponent } from "@/components/createLazyComponent"
 import type { RouteProps } from "@/hooks/useAppNavigation"
 import { useLayout } from "@/hooks/useLayout"
 import { useRecipe } from "@/hooks/useLibrary"
 import { t } from "@/i18n"
 import type { ReactElement } from "react"
 import type { ViewStyle } from "react-native"
+import { NutritionPanel } from "../nutrition/NutritionPanel"
 import { ScannedPagesPanel } from "../scan/ScannedPagesPanel"
 import { AddToShoppingListButton } from "../shopping/AddToShoppingListButton"
 import { EarlierVersionBanner } from "./EarlierVersionBanner"
@@ -21,10 +21,6 @@ import { RecipeHeader } from "./RecipeHeader"
 import { ReviewBanner } from "./ReviewBanner"
 import { StepsPanel } from "./StepsPanel"
 import { FavoriteToggle } from "./FavoriteToggle"
-
-const NutritionPanel = createLazyComponent(
-  async () => (await import("../nutrition/NutritionPanel")).NutritionPanel,
-)
 
 export function RecipeViewScreen({ route, navigation }: RouteProps<"Recipe">): ReactElement {
   const recipe = useRecipe(route.params.id)

@@ -3,7 +3,7 @@ import { useOfferRestore } from "@/hooks/useOfferRestore"
 import type { ProgressTask } from "@/hooks/useProgressTask"
 import type { SkipReason, SkippedItem } from "@/kitchen/exchange/parsedRecipe"
 import type { FileReadResult } from "@/kitchen/exchange/readFiles"
-import type { ReportProgress } from "@/kitchen/text/writeChunk"
+import type { ReportProgress } from "@/kitchen/text/progress"
 import { classifyWriteError } from "@/services/contracts/storage"
 import { type ImportCandidate, planImport } from "@/services/transfer/planImport"
 import { createLibraryStore } from "@/stores/libraryStore"
@@ -21,7 +21,7 @@ async function readSource(
   { files, createTemporaryFile }: ImportSource,
   reportProgress: ReportProgress,
 ): Promise<FileReadResult> {
-  const { readFiles } = await import("@/services/transfer/fileLogic")
+  const { readFiles } = await import("@/services/lazyLogic")
   return readFiles(files, { createTemporaryFile, reportProgress })
 }
 

@@ -1,5 +1,5 @@
 import { canFollowLink } from "@/kitchen/links/canFollowLink"
-import { encodeJpeg } from "@/services/browser/encodeJpeg"
+import { encodeJpeg } from "@/services/browser/images/encodeJpeg"
 import { MAX_IMAGE_DIMENSION } from "@/services/contracts/images"
 import { runWithTimeout } from "@/services/drive/runWithTimeout"
 import { MAX_LINK_BYTES } from "@/services/links/fetchWithinLimits"

@@ -1,4 +1,4 @@
-import type { ReportProgress } from "../text/writeChunk"
+import type { ReportProgress } from "../text/progress"
 import type { ByteSource, TemporaryFile } from "./archive/byteSource"
 import { type EntryIndex, indexEntries } from "./archive/entryIndex"
 import {

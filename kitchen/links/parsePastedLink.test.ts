@@ -15,7 +15,7 @@ test.each([
   ["example. com/scones", SCONES_URL],
   ["www. example. com/scones", "https://www.example.com/scones"],
   ["Www. Example. Com/scones", "https://www.example.com/scones"],
-  ["Try these, dear: https://example.com/scones. Love, Pat", SCONES_URL],
+  ["Try these, dear: https://example.com/scones. With love", SCONES_URL],
   ["https://example.com/scones is the one", SCONES_URL],
   ["I found it on example.com/scones!", SCONES_URL],
   ["(see https://example.com/scones)", SCONES_URL],

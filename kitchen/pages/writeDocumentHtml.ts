@@ -1,4 +1,5 @@
-import type { ReportProgress, WriteChunk } from "../text/writeChunk"
+import type { ReportProgress } from "../text/progress"
+import type { WriteChunk } from "../text/writeChunk"
 import { DOCUMENT_END, renderDocumentStart } from "./documentShell"
 import { type Html, buildHtml } from "./html"
 import {

@@ -26,7 +26,7 @@ const FIELD_GUARDS: Record<RecordType, (value: unknown) => boolean> = {
 }
 
 /** Record ids become storage keys and file names, so their alphabet is restricted. */
-export function isRecordId(value: unknown): value is string {
+function isRecordId(value: unknown): value is string {
   return isString(value) && /^[A-Za-z0-9-]{1,64}$/.test(value)
 }
 

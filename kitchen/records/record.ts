@@ -30,11 +30,11 @@ function compareNewestFirst(first: Version<unknown>, second: Version<unknown>): 
   return first.rev < second.rev ? 1 : -1
 }
 
-export function isLiveVersion<Fields>(version: Version<Fields>): version is LiveVersion<Fields> {
+function isLiveVersion<Fields>(version: Version<Fields>): version is LiveVersion<Fields> {
   return !version.deleted
 }
 
-export function sortVersions<Fields>(versions: readonly Version<Fields>[]): Version<Fields>[] {
+function sortVersions<Fields>(versions: readonly Version<Fields>[]): Version<Fields>[] {
   return [...versions].sort(compareNewestFirst)
 }
 

@@ -1,11 +1,6 @@
 /** Appends to an output. Await each call: it resolves when the output can take more. */
 export type WriteChunk<Chunk = string> = (chunk: Chunk) => Promise<void>
 
-/** `fraction` runs from 0 to 1. Await each call: it rejects with `CancelledError` after a cancel. */
-export type ReportProgress = (fraction: number) => Promise<void>
-
-export class CancelledError extends Error {}
-
 export class OutputLimitError extends Error {}
 
 /** Rejects with `OutputLimitError` as soon as the chunks' total length would exceed `maxLength`. */

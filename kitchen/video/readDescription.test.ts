@@ -6,7 +6,7 @@ const INGREDIENTS = ["200g flour", "2 eggs", "300ml milk"]
 const CLUTTER =
   "CHAPTERS\n0:00 Intro\n1:10 2 ways to whisk\n2:30 Frying\n\nPans: https://amzn.to/a\n#pancakes #3ingredients"
 const VIDEO = {
-  title: "PANCAKES | Pat's Kitchen",
+  title: "PANCAKES | The Home Kitchen",
   description: `${INGREDIENTS.join("\n")}\n\nWhisk and fry in butter.\n\n${CLUTTER}`,
 }
 

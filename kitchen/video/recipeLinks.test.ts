@@ -36,7 +36,7 @@ test("at most three distinct links are tried", () => {
 })
 
 test.each([
-  ["The BEST Lemon Loaves | Pat's Kitchen", "Lemon Loaf Recipe", "", true],
+  ["The BEST Lemon Loaves | The Home Kitchen", "Lemon Loaf Recipe", "", true],
   ["How to make lemon loaf", "Gran's Glazed Lemon Loaf", "", true],
   ["Cooking with Nonna: Gnocchi", "Potato Gnocchi with Sage", "Full recipe:", true],
   ["Crème Brûlée", "Creme brulee", "", true],

@@ -1,4 +1,4 @@
-import { encodeJpeg } from "@/services/browser/encodeJpeg"
+import { encodeJpeg } from "@/services/browser/images/encodeJpeg"
 import { createBrowserRecognizer } from "@/services/browser/recognizer/createBrowserRecognizer"
 import { MAX_IMAGE_DIMENSION } from "@/services/contracts/images"
 import type { RecognitionResult } from "@/services/contracts/recognizer"

@@ -1,4 +1,4 @@
-import { CancelledError } from "@/kitchen/text/writeChunk"
+import { CancelledError } from "@/kitchen/text/progress"
 import { createBackupBytes, replaceZipEntry, restoreBackupBytes } from "@/test/builders/backup"
 import { createWriteContext } from "@/test/builders/writeContext"
 import { createFakeSystem } from "@/test/fakes/fakeSystem"

@@ -2,7 +2,7 @@ import type { Backup } from "@/kitchen/exchange/backup/openBackup"
 import { findImageRefs } from "@/kitchen/recipe/findImageRefs"
 import { RECORD_TYPES, type RecordOf, type RecordType } from "@/kitchen/records/parseRecord"
 import { getCurrentVersion, listCurrentVersions, mergeRecords } from "@/kitchen/records/record"
-import { CancelledError, type ReportProgress } from "@/kitchen/text/writeChunk"
+import { CancelledError, type ReportProgress } from "@/kitchen/text/progress"
 import type { Services } from "../contracts"
 import {
   type KeyValueStorage,

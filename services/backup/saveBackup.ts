@@ -1,6 +1,6 @@
 import { t } from "@/i18n"
 import { buildFileName } from "@/kitchen/text/buildFileName"
-import type { ReportProgress } from "@/kitchen/text/writeChunk"
+import type { ReportProgress } from "@/kitchen/text/progress"
 import { format } from "date-fns/format"
 import type { Services } from "../contracts"
 import type { FileShareResult } from "../contracts/sharing"

@@ -13,7 +13,7 @@ import { writeDocumentHtml } from "@/kitchen/pages/writeDocumentHtml"
 import { RECORD_TYPES } from "@/kitchen/records/parseRecord"
 import { buildFileName } from "@/kitchen/text/buildFileName"
 import { splitIntoBatches } from "@/kitchen/text/splitIntoBatches"
-import type { ReportProgress } from "@/kitchen/text/writeChunk"
+import type { ReportProgress } from "@/kitchen/text/progress"
 import type { CoreServices } from "../contracts/core"
 import type { WriteFileChunk } from "../contracts/sharing"
 import { buildCookbookDocument } from "../sharing/buildDocuments"
@@ -31,7 +31,7 @@ export async function writeBackup(
   write: WriteFileChunk,
   reportProgress: ReportProgress,
 ): Promise<{ missingImageCount: number }> {
-  const { createZipWriter } = await import("../transfer/fileLogic")
+  const { createZipWriter } = await import("../lazyLogic")
   const imageRefsByBytes = new WeakMap<Uint8Array, string>()
   const zip = createZipWriter((chunk) => write(chunk, imageRefsByBytes.get(chunk)))
   const snapshot = await loadStorageSnapshot(storage)

@@ -10,7 +10,7 @@ import { createScanServices } from "./scan"
 import { createSharingServices } from "./sharing"
 import { createSyncServices } from "./sync"
 import { createTransferServices } from "./transfer"
-import { createBrowserImageStore } from "./imageStore"
+import { createBrowserImageStore } from "./images/imageStore"
 import { createBrowserStorage } from "./storage"
 
 export function createBrowserServices(): Services {

@@ -1,4 +1,5 @@
-import { CancelledError, OutputLimitError, type WriteChunk } from "@/kitchen/text/writeChunk"
+import { CancelledError } from "@/kitchen/text/progress"
+import { OutputLimitError, type WriteChunk } from "@/kitchen/text/writeChunk"
 import { type WriteFailure, classifyWriteError } from "./storage"
 
 export type OutputFailure = { kind: "cancelled" } | { kind: "too-large" } | WriteFailure

@@ -9,7 +9,7 @@ import {
 } from "../contracts/drive"
 import { getRecordFileName } from "./recordFileName"
 
-export const ROOT_FOLDER_NAME = "Recipe Box"
+const ROOT_FOLDER_NAME = "Recipe Box"
 const IMAGE_FOLDER_NAME = "Pictures"
 const TOMBSTONE_FOLDER_NAME = "Deleted"
 const FOLDER_NAMES_BY_TYPE: Record<RecordType, string> = {

@@ -81,7 +81,7 @@ export function createBatchRepository(
   }
 
   async function updateBatch(edit: BatchEdit): Promise<WriteResult> {
-    const { reconcileBatch } = await import("../transfer/fileLogic")
+    const { reconcileBatch } = await import("../lazyLogic")
     let previous = snapshot.batch
     let next = previous
     const result = await storedBatch.update((stored = createBatch()) => {

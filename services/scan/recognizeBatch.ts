@@ -36,7 +36,7 @@ async function recognizePage(services: RecognitionServices, page: ScanPage): Pro
     return { kind: "ok", recognition, reading: { content: "failed", isContinuation: false } }
   }
 
-  const { classifyPage, isContinuationPage } = await import("../transfer/fileLogic")
+  const { classifyPage, isContinuationPage } = await import("../lazyLogic")
   const { page: recognition, rotation } = result
   const content = classifyPage(recognition)
   const reading = { content, isContinuation: isContinuationPage(recognition) }

@@ -1,4 +1,4 @@
-import { CancelledError } from "@/kitchen/text/writeChunk"
+import { CancelledError } from "@/kitchen/text/progress"
 import { createRecipe } from "@/test/builders/recipe"
 import fc from "fast-check"
 import { DomUtils, parseDocument } from "htmlparser2"

@@ -1,6 +1,7 @@
 import type { PageDocument } from "@/kitchen/pages/pageModel"
 import { type LoadImageUri, writeDocumentHtml } from "@/kitchen/pages/writeDocumentHtml"
-import { type ReportProgress, collectText } from "@/kitchen/text/writeChunk"
+import type { ReportProgress } from "@/kitchen/text/progress"
+import { collectText } from "@/kitchen/text/writeChunk"
 import type { Services } from "../contracts"
 import type { ImageHandle } from "../contracts/images"
 import { type OutputFailure, type PrintResult, classifyOutputError } from "../contracts/sharing"

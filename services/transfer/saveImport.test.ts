@@ -1,5 +1,5 @@
 import { listImageRefs } from "@/kitchen/recipe/recipe"
-import { CancelledError } from "@/kitchen/text/writeChunk"
+import { CancelledError } from "@/kitchen/text/progress"
 import { encodeContent } from "@/test/builders/exportFiles"
 import { createDraft } from "@/test/builders/recipe"
 import { createWriteContext } from "@/test/builders/writeContext"

@@ -1,6 +1,6 @@
 import type { ImageReader } from "@/kitchen/exchange/documentItems"
 import { splitIntoBatches } from "@/kitchen/text/splitIntoBatches"
-import { CancelledError, type ReportProgress } from "@/kitchen/text/writeChunk"
+import { CancelledError, type ReportProgress } from "@/kitchen/text/progress"
 import type { CoreServices } from "../contracts/core"
 import type { ImageImportResult } from "../contracts/images"
 import type { WriteFailure } from "../contracts/storage"

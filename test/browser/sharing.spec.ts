@@ -12,7 +12,7 @@ async function openWithScannedRecipes(page: Page, options: Parameters<typeof ope
   const imageRefs = await storeImages(page, titles)
   const recipes = titles.map((title, index) =>
     createRecipeFields(
-      { title, notes: "Better than Edna's." },
+      { title, notes: "Better than the bakery's." },
       { pages: [{ id: `page-${index}`, imageRef: imageRefs[index], ocrText: title }] },
     ),
   )
@@ -38,10 +38,10 @@ test("shared pages display their scanned page with no network", async ({ page, c
 test("notes are sent only after their switch is turned on", async ({ page }) => {
   await openWithScannedRecipes(page, { route: "share/recipe-1" })
   const sendButton = getButton(page, /Send a Butterdish file/)
-  expect(readFileSync((await downloadFrom(sendButton)).path, "utf8")).not.toContain("Edna")
+  expect(readFileSync((await downloadFrom(sendButton)).path, "utf8")).not.toContain("bakery")
 
   await getSwitch(page, "Include my notes").click()
-  expect(readFileSync((await downloadFrom(sendButton)).path, "utf8")).toContain("Edna")
+  expect(readFileSync((await downloadFrom(sendButton)).path, "utf8")).toContain("bakery")
 })
 
 test("a message is copied where the browser cannot share", async ({ page, context }) => {

@@ -26,7 +26,7 @@ export const MASTERCOOK_TEXT = `                     *  Exported from  MasterCoo
 
                                Leek Gratin
 
-Recipe By     : Aunt Rosé
+Recipe By     : The café
 Serving Size  : 4     Preparation Time :0:20
 Categories    : Side Dishes                     Vegetables
                 Winter

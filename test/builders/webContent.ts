@@ -33,7 +33,7 @@ export function createCaptionsXml(cues = LOAF_CUES) {
 }
 
 export function createPlayerResponse({
-  title = "Easy Lemon Loaf | Pat's Kitchen",
+  title = "Easy Lemon Loaf | The Home Kitchen",
   description = "",
   captionTracks = [{ baseUrl: `${CAPTIONS_URL}?lang=en`, languageCode: "en" }] as object[],
 } = {}) {

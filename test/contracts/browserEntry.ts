@@ -1,4 +1,4 @@
-import { createBrowserImageStore } from "@/services/browser/imageStore"
+import { createBrowserImageStore } from "@/services/browser/images/imageStore"
 import { createBrowserStorage } from "@/services/browser/storage"
 import { temporaryFiles } from "@/services/browser/transfer/temporaryFiles"
 import { CONTRACT_CASES } from "."

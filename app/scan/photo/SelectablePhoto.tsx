@@ -51,7 +51,7 @@ export function SelectablePhoto({ controls }: { controls: CandidateControls }): 
 
   const [sendToField] = useAsyncAction(async (field: TargetField) => {
     if (!selectedBlock || !recognition) return
-    const { sendBlock } = await import("@/services/transfer/fileLogic")
+    const { sendBlock } = await import("@/services/lazyLogic")
     const locateOnPage = (box: Box): Box => locateBox(box, recognition, page.quarterTurns)
     changeDraft(sendBlock(draft, selectedBlock, field, locateOnPage))
     showToast(t(`scan.photo.sent.${field}`))

@@ -1,7 +1,8 @@
 import { type Category, selectCategories } from "../../recipe/category"
 import { getSourceHost } from "../../recipe/getSourceHost"
 import type { RecipeFields } from "../../recipe/recipe"
-import type { ReportProgress, WriteChunk } from "../../text/writeChunk"
+import type { ReportProgress } from "../../text/progress"
+import type { WriteChunk } from "../../text/writeChunk"
 import { BUNDLE_FORMAT, BUNDLE_VERSION } from "./bundleFormat"
 
 export interface ShareSelection {

@@ -22,7 +22,7 @@ describe("MasterCook text", () => {
         "Soften the leeks in the cream over a low heat, then tip them into a dish.",
         "Scatter the cheese on top and bake until brown.",
       ],
-      notes: "Good beside a roast.\n\nKeeps for two days in the fridge.\n\nSource: Aunt Rosé",
+      notes: "Good beside a roast.\n\nKeeps for two days in the fridge.\n\nSource: The café",
       servings: 4,
       prepMin: 20,
       cookMin: 45,

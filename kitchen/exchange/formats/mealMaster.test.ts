@@ -33,7 +33,7 @@ describe("Meal-Master", () => {
     ["as exported", MEAL_MASTER_TEXT],
     ["with the older dashed markers", MEAL_MASTER_TEXT.replaceAll("MMMMM", "-----")],
     ["with DOS line ends and padding", `${MEAL_MASTER_TEXT.replaceAll("\n", " \r\n")}\x1a\0\0`],
-    ["inside a letter", `Dear Jo,\n\n${MEAL_MASTER_TEXT}\nLove, Ann`],
+    ["inside a letter", `Dear all,\n\n${MEAL_MASTER_TEXT}\nWith love`],
     ["indented", MEAL_MASTER_TEXT.replace(/^/gm, "    ")],
     ["with tabs", MEAL_MASTER_TEXT.replace(/^ {8}/gm, "\t")],
     ["with no-break spaces", MEAL_MASTER_TEXT.replaceAll(" ", "\u00a0")],

@@ -2,7 +2,7 @@ import pLimit from "p-limit"
 import type { RecognitionResult, TextRecognizer } from "@/services/contracts/recognizer"
 import { ASSET_NAMES } from "./assetNames"
 import type { PageRequest } from "./messages"
-import { requestFromWorker } from "./requestFromWorker"
+import { requestFromWorker } from "../requestFromWorker"
 
 const IDLE_TIMEOUT_MS = 45_000
 // Each inference worker holds its own copy of the runtime and the models.

@@ -6,7 +6,7 @@ import {
   type Sharing,
   classifyOutputError,
 } from "../../contracts/sharing"
-import type { BrowserImageStore } from "../imageStore"
+import type { BrowserImageStore } from "../images/imageStore"
 import { writeOutgoingFile } from "./writeOutgoingFile"
 
 const DOWNLOAD_URL_LIFETIME_MS = 10 * 60_000

@@ -1,5 +1,5 @@
 import type { OutgoingFile } from "../../contracts/sharing"
-import type { BrowserImageStore } from "../imageStore"
+import type { BrowserImageStore } from "../images/imageStore"
 
 /** A shorter chunk stays on the heap, since each blob costs a message to the browser process. */
 const MIN_BLOB_LENGTH = 64 * 1024

@@ -2,7 +2,7 @@ import { sumBy } from "@/kitchen/reading/photo/sequences"
 import type { FloatTensor, Span } from "../messages"
 
 // Index 0 is every other character. Keep in step with CLASSES in scripts/fraction-model/strips.py.
-export const FRACTION_MODEL_CLASSES = " ½¼¾⅓⅔⅛⅜⅝⅞0123456789/"
+const FRACTION_MODEL_CLASSES = " ½¼¾⅓⅔⅛⅜⅝⅞0123456789/"
 const COLUMNS_PER_LINE_HEIGHT = 8
 const MIN_COLUMN_PROBABILITY = 0.5
 

@@ -1,7 +1,7 @@
 import pLimit from "p-limit"
 import { ASSET_NAMES } from "../assetNames"
 import type { InferenceApi, InferenceRequest } from "../messages"
-import { requestFromWorker } from "../requestFromWorker"
+import { requestFromWorker } from "../../requestFromWorker"
 
 export type InferencePool = Omit<InferenceApi, "loadModels">
 

@@ -1,15 +1,17 @@
 import { openDB } from "idb"
 import {
+  type ImageImportResult,
   type ImageInput,
   type ImageSize,
   type ImageStore,
   MAX_IMAGE_DIMENSION,
+  type Rotation,
   THUMBNAIL_DIMENSION,
-} from "../contracts/images"
-import { attemptWrite } from "../contracts/storage"
-import { createEmitter } from "../events/createEmitter"
-import { hashBytes } from "../expo/hashBytes"
-import { encodeJpeg } from "./encodeJpeg"
+} from "../../contracts/images"
+import { attemptWrite, classifyWriteError } from "../../contracts/storage"
+import { createEmitter } from "../../events/createEmitter"
+import { hashBytes } from "../../expo/hashBytes"
+import { encodeJpegInWorker } from "./encodeJpegInWorker"
 
 const DATABASE_NAME = "butterdish-images"
 
@@ -49,25 +51,25 @@ export function createBrowserImageStore(): BrowserImageStore {
 
   async function createThumbnail(imageRef: string): Promise<Blob | undefined> {
     const fullBlob = await readBlob(imageRef, "full")
-    if (!fullBlob) return undefined
-    const { blob } = await encodeJpeg(fullBlob, THUMBNAIL_DIMENSION)
+    const blob = fullBlob && (await encodeJpegInWorker(fullBlob, THUMBNAIL_DIMENSION))?.blob
+    if (!blob) return undefined
     // The stored thumbnail is only a cache, so a failed write does not stop its display.
     await attemptWrite(async () => (await connection).put("thumbnail", blob, imageRef))
     return blob
   }
 
+  async function storeImage(input: ImageInput, rotation?: Rotation): Promise<ImageImportResult> {
+    const encoded = await encodeJpegInWorker(await readInput(input), MAX_IMAGE_DIMENSION, rotation)
+    if (!encoded) return { kind: "unreadable-image" }
+    const { blob, width, height } = encoded
+    const imageRef = `${await hashBytes(new Uint8Array(await blob.arrayBuffer()))}.jpg`
+    await writeBlob(imageRef, blob)
+    return { kind: "ok", imageRef, width, height }
+  }
+
   return {
     readBlob,
-    async importImage(input, rotation) {
-      const encoded = await readInput(input)
-        .then((source) => encodeJpeg(source, MAX_IMAGE_DIMENSION, rotation))
-        .catch(() => undefined)
-      if (!encoded) return { kind: "unreadable-image" }
-      const { blob, width, height } = encoded
-      const imageRef = `${await hashBytes(new Uint8Array(await blob.arrayBuffer()))}.jpg`
-      const result = await attemptWrite(() => writeBlob(imageRef, blob))
-      return result.kind === "ok" ? { kind: "ok", imageRef, width, height } : result
-    },
+    importImage: (input, rotation) => storeImage(input, rotation).catch(classifyWriteError),
     async writeImageBytes(imageRef, bytes) {
       await writeBlob(imageRef, createBlob(bytes, "image/jpeg"))
       writes.emit(imageRef)

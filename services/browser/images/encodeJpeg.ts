@@ -1,4 +1,4 @@
-import { JPEG_QUALITY, type Rotation, fitDimensions } from "../contracts/images"
+import { JPEG_QUALITY, type Rotation, fitDimensions } from "../../contracts/images"
 
 export interface EncodedJpeg {
   blob: Blob

@@ -1,0 +1,21 @@
+import pLimit from "p-limit"
+import { requestFromWorker } from "../requestFromWorker"
+import type { EncodedJpeg, encodeJpeg } from "./encodeJpeg"
+
+export const JPEG_WORKER_PATH = "vendor/jpeg-worker.js"
+const MAX_WORKER_COUNT = 3
+
+const enqueue = pLimit(MAX_WORKER_COUNT)
+const idleWorkers: Worker[] = []
+
+/** Resolves to null where the source is not an image. Rejects where the worker fails to load. */
+export function encodeJpegInWorker(
+  ...request: Parameters<typeof encodeJpeg>
+): Promise<EncodedJpeg | null> {
+  return enqueue(async () => {
+    const worker = idleWorkers.pop() ?? new Worker(JPEG_WORKER_PATH)
+    const result = await requestFromWorker<EncodedJpeg | null>(worker, request)
+    idleWorkers.push(worker)
+    return result
+  })
+}

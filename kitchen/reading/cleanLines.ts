@@ -4,6 +4,8 @@ const INVISIBLE_PATTERN =
   /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffc]/g
 // Deleting a zero-width space between "1" and "1/2" would change the amount.
 const HIDDEN_DIGIT_GAP_PATTERN = /(\d)[\u200b\u2060-\u2064](?=\d[/⁄])/g
+/** Any whitespace other than one space. It matches far less often than `\s+`, and so is faster. */
+export const IRREGULAR_SPACE_PATTERN = /\s{2,}|[^\S ]/g
 const LIGATURE_PATTERN = /[\ufb00-\ufb06]/g
 // The private-use range holds the Symbol and Wingdings bullets of text copied from Word.
 const BULLET_PATTERN =
@@ -30,12 +32,14 @@ const CONTINUATION_WORD_PATTERN = /^(?:or|and|at|for|until|till|per|more|longer|
 
 /** Normalises to NFC, removes invisible characters and collapses whitespace to single spaces. */
 export function tidyLine(line: string): string {
+  // Most lines are single-spaced printable ASCII, which the replacements below do not change.
+  if (!/[^ -~]| {2}/.test(line)) return line.trim()
   return line
     .replace(HIDDEN_DIGIT_GAP_PATTERN, "$1 ")
     .replace(INVISIBLE_PATTERN, "")
     .replace(LIGATURE_PATTERN, (ligature) => ligature.normalize("NFKC"))
     .normalize("NFC")
-    .replace(/\s+/g, " ")
+    .replace(IRREGULAR_SPACE_PATTERN, " ")
     .trim()
 }
 

@@ -1,4 +1,5 @@
 import { isString } from "../../records/guards"
+import { IRREGULAR_SPACE_PATTERN } from "../cleanLines"
 import type { ElementPredicate } from "./findElements"
 import type { HtmlElement, HtmlNode } from "./parseHtml"
 
@@ -20,7 +21,6 @@ const NON_TEXT_TAGS = new Set(
     " ",
   ),
 )
-const IRREGULAR_SPACE_PATTERN = /\s{2,}|[^\S ]/g
 
 export function isBlockElement(element: HtmlElement): boolean {
   return BLOCK_TAGS.has(element.tagName)

@@ -26,7 +26,7 @@ const WEIGHTS = {
 }
 const MIN_EVIDENCE = 1
 // Above the ingredients, a post often tells the method before its recipe card states it.
-const PRECEDING_SECTION_FACTOR = 0.3
+const PRECEDING_SECTION_PENALTY = 0.7
 
 function measureShare(lines: PageLine[], isMatch: (line: PageLine) => boolean): number {
   return lines.filter(isMatch).length / lines.length
@@ -83,7 +83,8 @@ export function findMethod(
       WEIGHTS.ingredientNames * measureCoverage(ingredientWords, new Set(listWords(text))) +
       WEIGHTS.timesAndHeat * Math.min((text.match(TIME_OR_HEAT_PATTERN)?.length ?? 0) / 2, 1) +
       WEIGHTS.ingredientLines * measureShare(body, isIngredientLine)
-    return (evidence - MIN_EVIDENCE) * (distance < 0 ? PRECEDING_SECTION_FACTOR : 1)
+    if (evidence <= MIN_EVIDENCE) return 0
+    return distance < 0 ? evidence - PRECEDING_SECTION_PENALTY : evidence
   }
 
   let bestSection: PageSection | undefined

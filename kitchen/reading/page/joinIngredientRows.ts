@@ -2,7 +2,7 @@ import { findUnit } from "../../amounts/units"
 import { endsSentence } from "../cleanLines"
 import { listAncestors } from "../html/findElements"
 import type { HtmlElement } from "../html/parseHtml"
-import { isIngredientLike } from "../text/classifyLine"
+import { classifyLine, isIngredientLike } from "../text/classifyLine"
 import { isDetailLabel } from "../text/parseDetails"
 import { countItems } from "./countItems"
 import type { PageLine } from "./pageLines"
@@ -127,7 +127,8 @@ function joinUnwrappedCells(lines: PageLine[]): PageLine[] {
       startsWithNumber(previous) &&
       isAmountOnly(previous) &&
       !startsWithNumber(line) &&
-      canBeCell(line)
+      canBeCell(line) &&
+      classifyLine(line.text) !== "instruction"
     if (isName) joinedLines.splice(-1, 1, { ...line, text: `${previous.text} ${line.text}` })
     else joinedLines.push(line)
   }

@@ -1,6 +1,8 @@
 import type { Draft } from "../../recipe/draft"
 import { stripStepNumber } from "../cleanLines"
 import { parseHtml } from "../html/parseHtml"
+import { classifyLine } from "../text/classifyLine"
+import { containsText } from "./compareText"
 import { countItems } from "./countItems"
 import { type PageLine, isDetail, isTitle, listPageLines } from "./pageLines"
 
@@ -11,6 +13,7 @@ const MAX_OCCURRENCE_COUNT = 6
 const MAX_BLOCK_LENGTH = 1500
 const BLOCK_TAG_PATTERN = /<\/?(?:li|p|div)\b/g
 const EXCERPT_LENGTH = 3000
+const MIN_ITEM_COVERAGE = 0.6
 
 /** The index of the start tag of the list item, or else the paragraph, that is open at `index`. */
 function findBlockStart(html: string, index: number): number | undefined {
@@ -41,13 +44,20 @@ function isItemOrLabel(line: PageLine): boolean {
   )
 }
 
-/** True where the first block of `excerpt` is followed by another with the same tag and class. */
-function hasSimilarNextBlock(excerpt: string): boolean {
-  const lines = listPageLines(parseHtml(excerpt))
+/** True where the first block of `lines` is followed by another with the same tag and class. */
+function hasSimilarNextBlock(lines: PageLine[]): boolean {
   const nextLine = lines.find((line) => line.block !== lines[0].block && isItemOrLabel(line))
   if (!nextLine || nextLine.labelKind || nextLine.isControl || isDetail(nextLine)) return false
   const { tagName, attributes } = lines[0].block
-  return nextLine.block.tagName === tagName && nextLine.block.attributes.class === attributes.class
+  const isSimilar =
+    nextLine.block.tagName === tagName && nextLine.block.attributes.class === attributes.class
+  return isSimilar && !["aside", "conversation"].includes(classifyLine(nextLine.text))
+}
+
+/** The words that were searched for may also occur in another step, or in the post's story. */
+function startsWithItem(lines: PageLine[], item: string): boolean {
+  const texts = lines.filter(({ block }) => block === lines[0].block).map(({ text }) => text)
+  return containsText([item], texts, MIN_ITEM_COVERAGE)
 }
 
 /** Whether the page displays another item after `item`. Undefined where `item` is not found. */
@@ -55,6 +65,8 @@ function showsNextItem(html: string, item = ""): boolean | undefined {
   const texts = (item.match(PLAIN_WORDS_PATTERN) ?? []).sort((a, b) => b.length - a.length)
   for (const text of texts.slice(0, MAX_SEARCHED_TEXT_COUNT)) {
     const excerpts = listExcerpts(html, text)
+      .map((excerpt) => listPageLines(parseHtml(excerpt)))
+      .filter((lines) => startsWithItem(lines, item))
     if (excerpts.length > 0) return excerpts.some(hasSimilarNextBlock)
   }
   return undefined
@@ -77,10 +89,10 @@ export function showsFurtherLines(
   { ingredients, steps }: Draft,
   cardLines: PageLine[],
 ): boolean {
+  const showsNextStep = showsNextItem(html, steps.at(-1))
+  if (showsNextStep) return true
   const rowCount = countAmountRows(cardLines)
-  const showsFurtherIngredients =
-    rowCount > 0
-      ? rowCount > new Set(ingredients.filter(hasNumber)).size
-      : (showsNextItem(html, ingredients.at(-1)) ?? true)
-  return showsFurtherIngredients || (showsNextItem(html, steps.at(-1)) ?? false)
+  if (rowCount > 0) return rowCount > new Set(ingredients.filter(hasNumber)).size
+  // Markup may divide the last ingredient. Where the last step is absent too, a script renders both.
+  return showsNextItem(html, ingredients.at(-1)) ?? showsNextStep !== undefined
 }

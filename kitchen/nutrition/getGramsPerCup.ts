@@ -3,7 +3,7 @@ import { hasTrait } from "./food"
 import { findFoodByName } from "./foodTable"
 import { type MatchedLine, matchLine } from "./matchLine"
 import { createTokenSet } from "./tokenizeFoodText"
-import { getCupGrams } from "./weighLine"
+import { getCupGrams } from "./weighVolume"
 
 // An allow list, because any unknown word may change the density: "puffed quinoa", "whipped butter".
 const DENSITY_NEUTRAL_WORDS = createTokenSet(`

@@ -31,10 +31,22 @@ test.each([
   ["1 cup sour cream (regular or light)", "sour cream"],
   ["Juice of 2 limes", "lime juice"],
   ["1 orange, zested", "orange zest"],
+  ["250 grams flour", "flour"],
+  ["250 grams gram flour", "chickpea flour"],
+  ["3 crisp, tart apples", "apple"],
+  ["100 g onion and chive cream cheese", "cream cheese"],
+  ["1 lb pinto beans", "dried pinto bean"],
+  ["1 lb pinto beans, drained", "pinto bean"],
+  ["2 cups beef bouillon", "beef stock"],
+  ["2 tsp beef bouillon", "beef bouillon"],
+  ["500 g beef mince (5% fat)", "lean ground beef"],
 ])("matches %j to %s", (raw, expectedName) => {
   expect(matchLine(raw)?.food.names[0]).toBe(expectedName)
 })
 
-test.each(["12 wooden skewers", "", "constructor"])("matches no food to %j", (raw) => {
-  expect(matchLine(raw)).toBeUndefined()
-})
+test.each(["12 wooden skewers", "1 cup onion dip", "1 plum cake", "", "constructor"])(
+  "matches no food to %j",
+  (raw) => {
+    expect(matchLine(raw)).toBeUndefined()
+  },
+)

@@ -1,8 +1,9 @@
 import { type ParsedLine, parseLine } from "../amounts/parseLine"
-import type { Food } from "./food"
+import { findUnit, getUnitSize } from "../amounts/units"
+import { type Food, hasTrait } from "./food"
 import { findFoodByName, listLineage } from "./foodTable"
 import { type FoodMention, getUnambiguousName, parseFoodName } from "./parseFoodName"
-import { createTokenMap, tokenizeFoodText } from "./tokenizeFoodText"
+import { createTokenMap, createTokenSet, tokenizeFoodText } from "./tokenizeFoodText"
 
 /** The tokens of a line before and after the name of its food. */
 interface LineDescription {
@@ -26,6 +27,9 @@ const STATES_BY_TOKEN = createTokenMap({
 // Any other state counts only before the name: "1 cup rice, cooked" is measured dry.
 const TRAILING_STATE_PATTERN =
   /\b(boneless|bone in|skinless|(extra )?lean|nonfat|light|full fat|sweetened|ground|soaked)\b/g
+
+// After a food these name a dish, whose figures are not that food's: "onion dip", "plum cake".
+const DISH_HEADS = createTokenSet("sauce soup stew dip cake pie tart pudding mousse liquid")
 
 // A suggested substitute, as in "(or use dried)", says nothing about the food itself.
 const SUBSTITUTE_PATTERN = /[(,;] ?(or|not|sub|substitute|you|can use)\b.*/i
@@ -62,7 +66,9 @@ function applyState(food: Food, { leadingTokens, trailingTokens }: LineDescripti
   // In "coconut milk (full fat or light)" neither state is the food's own.
   const hasChoice = trailingTokens.includes("or")
   const trailingStates = (!hasChoice && text.match(TRAILING_STATE_PATTERN)) || []
-  const states = [...leadingTokens, ...trailingStates].flatMap((token) => [
+  // The unit of "250 grams flour" does not make it gram flour.
+  const leadingStates = leadingTokens.filter((token) => !getUnitSize(findUnit(token)))
+  const states = [...leadingStates, ...trailingStates].flatMap((token) => [
     token,
     STATES_BY_TOKEN.get(token) ?? token,
   ])
@@ -75,6 +81,15 @@ function applyState(food: Food, { leadingTokens, trailingTokens }: LineDescripti
   )
 }
 
+/** Pulses are bought by the pound only when dried. */
+function findDriedPulse(food: Food, { unit }: ParsedLine, raw: string): Food | undefined {
+  const isDried =
+    unit === "lb" &&
+    hasTrait(food, "drained") &&
+    !/\b(can|tin|cooked|drained|fresh|frozen|shell)/i.test(raw)
+  return isDried ? findVariant(food, (name) => `dried ${name}`) : undefined
+}
+
 /** Matches the ingredient line `raw` to a food of the nutrient table. */
 export function matchLine(raw: string): MatchedLine | undefined {
   const parsed = parseLine(raw)
@@ -83,6 +98,8 @@ export function matchLine(raw: string): MatchedLine | undefined {
   const { mentions } = named.mentions[0]?.food ? named : parseFoodName(raw)
   const [mention] = mentions
   if (!mention?.food) return undefined
+  if (!mention.isExact && DISH_HEADS.has(mention.modifiers.at(-1) ?? "")) return undefined
   const description = splitDescription(raw, mention)
-  return { ...parsed, ...description, raw, mentions, food: applyState(mention.food, description) }
+  const food = findDriedPulse(mention.food, parsed, raw) ?? applyState(mention.food, description)
+  return { ...parsed, ...description, raw, mentions, food }
 }

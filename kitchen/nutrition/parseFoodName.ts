@@ -1,5 +1,6 @@
 import type { ParsedLine } from "../amounts/parseLine"
 import { findUnit } from "../amounts/units"
+import { ADJECTIVES } from "../amounts/vocabulary"
 import { type Food, hasTrait } from "./food"
 import { type FoodSpan, findFoodByName, findFoodEndingAt, listLineage } from "./foodTable"
 import { createTokenSet, tokenizeFoodText } from "./tokenizeFoodText"
@@ -112,6 +113,14 @@ function listMentions(clause: string[]): FoodMention[] {
   const mentions = parts.map((part) =>
     createMention(part === lastPart ? part : completeSharedHead(part, lastPart)),
   )
+  // Two flavours of one food: "garlic and herb cream cheese".
+  const lastMention = mentions[mentions.length - 1]
+  const isFlavored =
+    parts.length === 2 &&
+    parts[0].length === 1 &&
+    clause[1] === "and" &&
+    findFoodEndingAt(lastMention.modifiers, 1)
+  if (isFlavored) return [lastMention]
   // A part without a food is usually an adjective, as in "fresh or frozen peas".
   const knownMentions = mentions.filter((mention) => mention.food)
   return knownMentions.length > 0 ? knownMentions : mentions
@@ -123,9 +132,18 @@ function replaceListCommas(tokens: string[]): string[] {
   return tokens.map((token, index) => (token === "," && index < lastOrIndex ? "or" : token))
 }
 
+/** The comma of "crisp, sweet apples" ends no clause. */
+function removeAdjectiveCommas(tokens: string[]): string[] {
+  return tokens.filter(
+    (token, index) =>
+      token !== "," || !ADJECTIVES.has(tokens[index - 1]) || !ADJECTIVES.has(tokens[index + 1]),
+  )
+}
+
 /** Finds the foods in an ingredient's `name`, in the first clause that has any. */
 export function parseFoodName(name: string): FoodName {
-  const clauses = splitTokens(replaceListCommas(tokenizeFoodText(name)), CLAUSE_BOUNDARIES)
+  const tokens = removeAdjectiveCommas(replaceListCommas(tokenizeFoodText(name)))
+  const clauses = splitTokens(tokens, CLAUSE_BOUNDARIES)
   const clause = clauses.find(findLastFood) ?? clauses[0] ?? []
   // The spice has no plural, and tokens do not keep it.
   const mentions = listMentions(clause).map((mention) =>
@@ -136,9 +154,13 @@ export function parseFoodName(name: string): FoodName {
   return { mentions, requiresAll: !clause.includes("or") }
 }
 
-/** The name to pass to `parseFoodName`. Only the amount tells a pepper from the spice. */
+/**
+ * The name to pass to `parseFoodName`. Only the amount tells a pepper from the spice, and stock from
+ * its powder.
+ */
 export function getUnambiguousName({ quantity, unit, name }: ParsedLine): string {
   if (quantity !== undefined && !unit && /^pepper$/i.test(name)) return "bell pepper"
   if ((unit === "tsp" || unit === "pinch") && /red pepper$/i.test(name)) return "red pepper flakes"
-  return name
+  const isLiquidAmount = /^(?:cup|pint|quart|ml|l)$/.test(unit ?? "")
+  return isLiquidAmount ? name.replace(/bouillon$/i, "stock") : name
 }

@@ -3,7 +3,7 @@ import { foldText } from "../text/foldText"
 
 const MAX_TEXT_LENGTH = 500
 const TOKEN_PATTERN =
-  /(?:low|reduced|half|non)[- ]fat|fat[- ]free|\b[012]%|[a-z\u0370-\u1fff\u3040-\ud7ff]+|[,;:()&*]|\/(?= ?[a-z])/g
+  /(?:low|reduced|half|non)[- ]fat|fat[- ]free|\b[0125]%|[a-z\u0370-\u1fff\u3040-\ud7ff]+|[,;:()&*]|\/(?= ?[a-z])/g
 
 /** Inverts `variantsByToken`, to look a token up by any of its variants. */
 export function createTokenMap(
@@ -21,6 +21,7 @@ const CANONICAL_TOKENS = createTokenMap({
   and: ["&"],
   or: ["/"],
   light: ["low fat", "reduced fat", "half fat", "lowfat", "lite", "1%", "2%"],
+  lean: ["5%"],
   nonfat: ["non fat", "fat free", "0%"],
   chili: ["chilli", "chilly", "chile", "chily"],
   canned: ["tinned"],

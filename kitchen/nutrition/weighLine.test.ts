@@ -21,6 +21,23 @@ test.each([
   ["1 kg whole chicken", 680],
   ["1 kg boneless pork shoulder", 1000],
   ["1 kg beef bones", 0],
+  ["5 cabbage leaves", 115],
+  ["3 pineapple rings", 168],
+  ["10 cauliflower florets", 200],
+  ["6 chicken pieces", 766],
+  ["2 pheasant breasts", 284],
+  ["2 lamb steaks", 284],
+  ["2 flank steaks", 1361],
+  ["4 baby leeks", 89],
+  ["4 baby carrots", 40],
+  ["2 (10-inch) flour tortillas", 144],
+  ["9-inch pie crust", 229],
+  ["3 x 250g pork fillets", 750],
+  ["2 tubs ricotta (250 g each, 2 cups total)", 500],
+  ["1 egg, beaten with 1 tbsp milk", 50],
+  ["1 cup flour, plus 20 g for the board", 125],
+  ["1 onion (or 1 tsp onion powder)", 110],
+  ["1 cup plus 2 tbsp (150 g) flour", 150],
 ])("weighs %j as %d g", (raw, expectedGrams) => {
   expect(Math.round(weighLine(matchLine(raw)))).toBe(expectedGrams)
 })

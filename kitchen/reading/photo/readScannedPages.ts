@@ -15,6 +15,8 @@ import { findDoubtfulAmounts, hasMisreadNumber } from "./repair/findDoubtfulAmou
 import { splitBefore } from "./sequences"
 
 const MAX_UNSPLIT_STEP_LENGTH = 200
+// The next step's number within a paragraph: "1 Soak the fruit. 2 Stir in the rest."
+const RUN_IN_NUMBER_PATTERN = /\. ?([2-9])\.? (?=\p{Lu}\p{Ll})/gu
 
 function formatIngredient({ text }: Paragraph): string {
   return `- ${endsSentence(text) ? text.replace(/\.$/, "") : text.replace(/,$/, "")}`
@@ -36,9 +38,12 @@ function splitParagraph(text: string): string[] {
 
 /** A number marks a certain step. The text reader decides whether other prose is a step or a note. */
 function formatStep({ text, kind }: Paragraph): string[] {
-  return splitParagraph(text).map((part) =>
-    kind === "step" && !isYield(part) ? `1. ${part}` : part,
-  )
+  const steps = isNumberedStep(text)
+    ? text.replace(RUN_IN_NUMBER_PATTERN, ".\n$1. ").split("\n")
+    : [text]
+  return steps
+    .flatMap(splitParagraph)
+    .map((part) => (kind === "step" && !isYield(part) ? `1. ${part}` : part))
 }
 
 /** Writes a layout as the labelled plain text that the text reader takes. */

@@ -29,7 +29,10 @@ const DISH_WORDS = createWordSet(`bake ball bar biscuit bisque bread brittle bro
   muffin omelet omelette pancake pickle pie pilaf pizza pudding puff punch quiche relish risotto
   roast roll salad salsa sandwich sandwiches sauce scone shortbread shortcake slaw smoothie sorbet
   souffle soup square stew stir-fry stroganoff stuffing supreme taco tart toffee torte treat trifle
-  truffle waffle`)
+  truffle waffle
+  ambrosia bannock betty blancmange blondie broth burrito charlotte compote divinity fajita fondant
+  fondue fricassee frittata gravy hermit kebab noodle paella parfait pasta popover praline ragout
+  sherbet snickerdoodle sponge strudel tagine timbale traybake turnover wafer whip`)
 
 const LESS_COMMON_FOOD_WORDS =
   createWordSet(`allspice anchovy applesauce apricot artichoke asparagus
@@ -48,7 +51,7 @@ const COMMON_WORDS = createWordSet(`additional again almost amount another any a
   fluffy foil fork four from full had half has have high home hour immediately inch is its kitchen
   knife little long low made many may miniature minutes moderate more most much my necessary needed new no not
   occasionally of off often one only or other our overnight own paper part per plus purpose quick rack raising ready
-  recipe remainder remaining rich rise room same second self semi shallow should side six slow so some speed
+  recipe remainder remaining rich rise room same scrambled second self semi shallow should side six slow so some speed
   stand stiff sure temperature ten than that their there these they third thirty this three through
   time twenty twice two under was wax way we were which who will without wooden yield you`)
 

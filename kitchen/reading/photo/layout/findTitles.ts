@@ -1,15 +1,20 @@
+import { endsSentence } from "../../cleanLines"
+import { startsLowerCase } from "../../text/letterCase"
 import { COOKING_VERBS, listWords } from "../../text/vocabulary"
 import { splitBefore, sumBy } from "../sequences"
 import { namesDish, namesFood } from "../vocabulary"
 import type { Paragraph } from "./buildParagraphs"
-import { type ParagraphKind, isTitleCase } from "./paragraphKinds"
+import { isLargeType } from "./flowLines"
+import { type ParagraphKind, isTitleCase, isUpperCase } from "./paragraphKinds"
+import { endsWithHomeTown } from "./smallPrint"
 
 const COMPONENT_PATTERN =
   /^(?:for (?:the )?|to (?:serve|finish|decorate|assemble)\b)|\b(?:base|batter|crust|directions|dough|dressing|filling|frosting|garnish|glaze|icing|ingredients|layer|marinade|mixture|pastry|sauce|streusel|syrup|topping)[.:]?$|^(?:cake|meringue|salad|crumble)[.:]?$|:$/i
 const SLOGAN_PATTERN =
-  /[!?®™©]|\b(?:recipes?|cook ?book|cookin|kitchens?|chapter|continued|cont'd|you|your|we|try|new|free|brand|company|co|inc|ltd|mrs?|since)\b/i
+  /[!?®™©]|\b(?:recipes?|cook ?book|cookin|kitchens?|chapter|continued|cont'd|you|your|we|try|new|free|brand|company|co|inc|ltd|mrs?|since|serves|servings?|prep)\b|^minutes\b/i
 const CHAPTER_PATTERN =
-  /^(?:appetizers|beverages|breads|cakes|cand(?:y|ies)|casseroles|cookies|desserts|main dishes|meats|pies|puddings|salads|sauces|soups|vegetables)(?:(?:,| and| &) \S+){0,2}\.?$/i
+  /^(?:appetizers|beverages|breads|cakes|cand(?:y|ies)|casseroles|cookies|desserts|main dishes|meats|pies|puddings|salads|sauces|soups|vegetables)(?:(?:,| and| &) \S+){0,2}\.?$|\b(?:casseroles|desserts|dinners|dishes|favou?rites|ideas|meals|salads|soups|suppers)\.?$/i
+const HEADLINE_PATTERN = /\b(?:is|are|has|can be|will|makes|wins|adds|gives|goes)\b|\p{L}: \S/iu
 const TITLE_LABEL_PATTERN = /^recipe(?: for| name)?[ .:…_]+(?=\p{L})/iu
 
 // The score that a name needs to start a recipe, by what surrounds it.
@@ -35,16 +40,29 @@ function isCommand(text: string): boolean {
   return rest.length > 3 && COOKING_VERBS.has(verb) && !namesDish(rest[rest.length - 1])
 }
 
-function scoreWording(text: string): number {
-  let score = isTitleCase(text) ? 2 : 0
-  if (isCommand(text)) return -1
+function scoreWording(name: Paragraph): number {
+  const text = stripTitleLabel(name.text)
+  const isLarge = isLargeType(name.lines[0])
+  let score = isLarge || isTitleCase(text) ? 2 : 0
+  if (isCommand(text) || (endsWithHomeTown(text) && !namesDish(text))) return -1
   if (CHAPTER_PATTERN.test(text)) return score - 0.5
   if (namesDish(text)) score += 2.5
   else if (namesFood(text)) score += 1.8
   if (SLOGAN_PATTERN.test(text)) score -= namesDish(text) ? 1.5 : 3.5
+  if (HEADLINE_PATTERN.test(text) || (endsSentence(text) && !isTitleCase(text))) score -= 2.5
   if (isComponentHeading(text)) score -= text.includes(" ") ? 1 : 3
-  if (/^(?:[\p{Ll}(]|About )/u.test(text)) score -= 3.5
+  if (/^(?:\(|About )/.test(text) || (startsLowerCase(text) && !isLarge)) score -= 3.5
   return score
+}
+
+/** Scores the evidence that `rival`, which is nearer the list than `name`, is the real title. */
+function scoreRival(rival: Paragraph, name: Paragraph): number {
+  const { kind, text, lines } = rival
+  // A name directly below another is its subtitle or byline.
+  if (kind !== "name" || lines[0].placement === "adjacent" || scoreWording(rival) < 2) return 0
+  const namesPart = !text.includes(" ") && listWords(name.text).includes(listWords(text)[0])
+  const isProminent = isUpperCase(text) || isLargeType(lines[0]) || namesDish(text)
+  return isProminent && !namesPart ? 3.5 : 1
 }
 
 /** Scores `paragraph` as the title of the recipe whose list or steps start after `following`. */
@@ -52,17 +70,20 @@ function scoreTitle(paragraph: Paragraph, following: Paragraph[]): number {
   const text = stripTitleLabel(paragraph.text)
   if (paragraph.kind !== "name" || !/\p{L}{3}/u.test(text) || /^(?:recipe|for)\W*$/i.test(text))
     return -Infinity
-  const sizeScore = Math.max(-1, Math.min(2, 3 * (getTypeSize(paragraph) - 1)))
+  // Size counts only up to a point: the largest type is often a brand or a headline.
+  const sizeScore = Math.max(-1, Math.min(1.2, 3 * (getTypeSize(paragraph) - 1)))
   const labelScore = text === paragraph.text ? 0 : 2
   const distanceCost = Math.min(2.5, 0.4 * sumBy(following, ({ lines }) => lines.length))
-  // A name directly below is a subtitle or a byline. One that is set apart is a rival.
-  const hasRival = following.some(
-    (other) =>
-      other.kind === "name" &&
-      other.lines[0].placement === "spaced" &&
-      scoreWording(other.text) >= 2,
-  )
-  return scoreWording(text) + sizeScore + labelScore - distanceCost - (hasRival ? 1 : 0)
+  const rivalCost = Math.max(0, ...following.map((other) => scoreRival(other, paragraph)))
+  return scoreWording(paragraph) + sizeScore + labelScore - distanceCost - rivalCost
+}
+
+/** True for "Salt" under a title: an ingredient that has no amount. */
+function startsList({ text, lines }: Paragraph, previous: Paragraph | undefined): boolean {
+  const isPlainFood = /^\p{Lu}\p{Ll}+\.?$/u.test(text) && namesFood(text) && !namesDish(text)
+  const followsName =
+    previous?.kind === "name" && isTitleCase(previous.text) && !isUpperCase(previous.text)
+  return isPlainFood && followsName && !isLargeType(lines[0])
 }
 
 function isListOrStep({ kind }: Paragraph): boolean {
@@ -71,11 +92,11 @@ function isListOrStep({ kind }: Paragraph): boolean {
 
 /** True where `name` heads a part of the recipe titled `title`, or is one of its ingredients. */
 function belongsToRecipe(name: Paragraph, title: Paragraph, followsIngredient: boolean): boolean {
-  const isSmaller = getTypeSize(name) < 0.88 * getTypeSize(title)
+  const isSmaller = getTypeSize(name) < 0.82 * getTypeSize(title)
   if (isComponentHeading(name.text)) {
     return followsIngredient || isSmaller || !namesDish(name.text) || !/ .*[^:]$/.test(name.text)
   }
-  const isSetApart = name.lines[0].placement === "spaced" || getTypeSize(name) > 1.15
+  const isSetApart = name.lines[0].placement === "spaced" || isLargeType(name.lines[0])
   return followsIngredient && (isSmaller || !isSetApart)
 }
 
@@ -101,7 +122,9 @@ export function findTitles(paragraphs: Paragraph[]): Paragraph[] {
     const [best] = run
       .map((paragraph, index) => ({
         paragraph,
-        score: scoreTitle(paragraph, run.slice(index + 1)),
+        score: startsList(paragraph, run[index - 1])
+          ? -Infinity
+          : scoreTitle(paragraph, run.slice(index + 1)),
       }))
       .filter(({ score }) => score > getMinScore(previousKind, nextKind))
       .filter(

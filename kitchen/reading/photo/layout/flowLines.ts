@@ -5,6 +5,7 @@ import type { PlacedLine } from "./placeLines"
 
 // Relative to the page's usual distance between lines.
 const MAX_ADJACENT_SPACING = 1.3
+const MAX_BODY_TYPE_SIZE = 1.15
 // The lines on each side from which a column's width is taken.
 const MARGIN_SAMPLE_COUNT = 5
 
@@ -16,6 +17,11 @@ export interface FlowLine extends PlacedLine {
   followsFullLine: boolean
   /** The size of the type, where the page's usual size is 1. */
   typeSize: number
+}
+
+/** True for type that is clearly larger than the page's usual size. */
+export function isLargeType({ typeSize }: FlowLine): boolean {
+  return typeSize > MAX_BODY_TYPE_SIZE
 }
 
 function getCharacterWidth({ box, text }: PlacedLine): number {

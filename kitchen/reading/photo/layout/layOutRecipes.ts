@@ -4,10 +4,12 @@ import { repairNumbers } from "../repair/repairNumbers"
 import { repairSpelling } from "../repair/repairSpelling"
 import { isKnownWord } from "../vocabulary"
 import { type PageLine, buildParagraphs } from "./buildParagraphs"
+import { joinStackedDetails } from "./detailLines"
 import { flowLines } from "./flowLines"
 import { orderColumns } from "./orderColumns"
 import { placeLines } from "./placeLines"
 import { removeSurroundings } from "./removeSurroundings"
+import { splitAtGutters } from "./splitAtGutters"
 import { type RecipeLayout, splitRecipes } from "./splitRecipes"
 
 const MAX_NOISE_CONFIDENCE = 0.75
@@ -25,7 +27,10 @@ function listLinesInReadingOrder(page: RecognizedPage, pageIndex: number): PageL
     ...line,
     text: repairNumbers(repairSpelling(line.text)),
   }))
-  const columns = removeSurroundings(orderColumns(lines), page.width)
+  const columns = removeSurroundings(
+    orderColumns(joinStackedDetails(splitAtGutters(lines))),
+    page.width,
+  )
   return flowLines(columns).map((line) => ({ ...line, pageIndex }))
 }
 

@@ -1,11 +1,14 @@
-import { getMiddle, getRight, isOnSameRow } from "../geometry"
+import { getMiddle, getRight, isOnSameRow, mergeBoxes } from "../geometry"
+import { splitBefore } from "../sequences"
+import { namesDish, namesFood } from "../vocabulary"
 import { classifyParagraph } from "./paragraphKinds"
 import { type PlacedLine, sortByRow } from "./placeLines"
 
 const MAX_COLUMN_COUNT = 8
 // In line heights.
-const BOX_PADDING = 0.25
+const BOX_PADDING = 0.4
 const MAX_OUTDENT = 3
+const MAX_LIST_PITCH = 2
 const MAX_ROW_OFFSET = 0.7
 // Perspective slants a gutter by up to this many pixels for each pixel of height.
 const MAX_GUTTER_SLOPE = 0.06
@@ -87,10 +90,31 @@ function isIngredient({ text }: PlacedLine): boolean {
   return classifyParagraph(text) === "ingredient"
 }
 
+function isFoodName({ text }: PlacedLine): boolean {
+  return classifyParagraph(text) === "name" && namesFood(text) && !namesDish(text)
+}
+
+function followsGap({ box }: PlacedLine, linesAbove: PlacedLine[]): boolean {
+  return box.y - linesAbove[linesAbove.length - 1].box.y > MAX_LIST_PITCH * box.height
+}
+
+/** A contributor's name is set against the right margin, where a heading never is. */
+function isFlushRight({ box }: PlacedLine, column: PlacedLine[]): boolean {
+  const columnBox = mergeBoxes(column.map((line) => line.box))
+  return (
+    box.x - columnBox.x > MAX_OUTDENT * box.height &&
+    getRight(columnBox) - getRight(box) < box.height
+  )
+}
+
 /** Where the split is a list of ingredients in two columns, leaves out the short lines around it. */
 function trimToIngredientTable(split: Split): Split {
   const [left, right] = [sortByRow(split.left), sortByRow(split.right)]
-  const [firstLeft, firstRight] = [left.find(isIngredient), right.find(isIngredient)]
+  const firstLeft = left.find(isIngredient)
+  const firstRight = right.find(
+    (line) =>
+      isIngredient(line) || (firstLeft && isOnSameRow(line.box, firstLeft.box) && isFoodName(line)),
+  )
   if (!firstLeft || !firstRight || right.some(isInstruction)) return split
   if (Math.abs(firstLeft.box.y - firstRight.box.y) > 2 * firstLeft.box.height) return split
 
@@ -99,9 +123,14 @@ function trimToIngredientTable(split: Split): Split {
     left[left.indexOf(firstLeft) - 1],
     right[right.indexOf(firstRight) - 1],
   ]
-  const hasHeadings = leftHeading && rightHeading && isOnSameRow(leftHeading.box, rightHeading.box)
+  const hasHeadings =
+    leftHeading &&
+    rightHeading &&
+    isOnSameRow(leftHeading.box, rightHeading.box) &&
+    !isFlushRight(rightHeading, right)
   const top = hasHeadings ? leftHeading.box.y : Math.min(firstLeft.box.y, firstRight.box.y)
-  const rightEnd = getMiddle(right[right.length - 1].box)
+  const [rightList] = splitBefore(right.slice(right.indexOf(firstRight)), followsGap)
+  const rightEnd = getMiddle(rightList[rightList.length - 1].box)
   const firstStep = left.find((line) => line.box.y > rightEnd && isInstruction(line))
   const isInTable = ({ box }: PlacedLine): boolean =>
     getMiddle(box) > top && getMiddle(box) < (firstStep?.box.y ?? Infinity)

@@ -1,11 +1,17 @@
 import { splitSentences, stripStepNumber } from "../../cleanLines"
-import { classifyLine } from "../../text/classifyLine"
+import { type LineKind, classifyLine, startsWithAmount } from "../../text/classifyLine"
 import { getSectionKind } from "../../text/sectionLabels"
 import { isCompleteIngredient, splitIngredientList } from "../../text/splitInlineLists"
 import { getLineKind } from "../../text/textLines"
 import { isMeasureUnit, namesDish, namesFood } from "../vocabulary"
+import { isCredit, isNutrition } from "./smallPrint"
 
 const MAX_NAME_WORD_COUNT = 9
+const VERB_IN_NAME_PATTERN =
+  /^(?:roast|stir[ -]fry|toast|drop|slice|spoon|pound|crisp|warm|dump|mince|pan|grill)\b/i
+// "Yolks 2 eggs", "Juice ½ lemon"
+const PART_OF_FOOD_PATTERN = /^(?:Yolks?|Whites?|Juice|(?:Grated r|R)ind) \p{N}/u
+const VARIATION_PATTERN = /(?:^|: ?)(?:Substitute|Omit|Replace|Increase|Decrease) /
 
 export type ParagraphKind =
   | "ingredient"
@@ -41,9 +47,19 @@ function isDishName(text: string): boolean {
   const words = text.split(" ")
   if (!isTitleCase(text) || words.length < 2 || words.length > MAX_NAME_WORD_COUNT) return false
   if (words.slice(0, 3).some(isMeasureUnit) && /^\p{N}/u.test(text)) return false
-  if (/[,;]|.\p{N}{3}|\b(?:the|into|until)\b/iu.test(text)) return false
+  if (/[,;]|.\p{N}{3}|\b(?:as|the|into|until)\b/iu.test(text)) return false
   return (
     namesDish(words[words.length - 1]) || (/^\p{Lu}\p{Ll}\P{N}+$/u.test(text) && namesFood(text))
+  )
+}
+
+/** True for a name whose first word is also a verb: "Roast squash with sage". */
+export function mayBeTitle(text: string): boolean {
+  return (
+    VERB_IN_NAME_PATTERN.test(text) &&
+    text.split(" ").length <= MAX_NAME_WORD_COUNT &&
+    !/[\p{N}.;:]|\b(?:the|into|until|together)\b/iu.test(text) &&
+    (namesFood(text) || namesDish(text))
   )
 }
 
@@ -53,7 +69,7 @@ export function isNumberedStep(text: string): boolean {
 
 /** Removes the label of "Method: Heat the oven" or "You will need: 2 eggs". */
 export function stripInlineLabel(text: string): string {
-  const [label, name] = /^([^:]{1,30}): ?(?=\S+ \S)/.exec(text) ?? []
+  const [label, name] = /^([A-Z][^:.–—]{1,30})[:.–—][ –—-]{0,3}(?=\S+ \S)/.exec(text) ?? []
   return label && getSectionKind(name) && getSectionKind(name) !== "notes"
     ? text.slice(label.length)
     : text
@@ -67,20 +83,30 @@ export function splitRunInList(text: string): string[] {
     : [text]
 }
 
-export function classifyParagraph(text: string): ParagraphKind {
+/** A number in the middle of a line, as in "Phone 4-2210", is an amount only beside a food. */
+function isIngredient(text: string, kind: LineKind): boolean {
+  if (hasUnreadAmount(text) || PART_OF_FOOD_PATTERN.test(text)) return true
+  const isAboutFood = namesFood(text) || / of \p{N}/u.test(text)
+  if (kind === "unmeasured") return isAboutFood
+  return (kind === "measured" || kind === "counted") && (isAboutFood || startsWithAmount(text))
+}
+
+export function classifyParagraph(text: string, isLarge = false): ParagraphKind {
   // Old books end titles and ingredients with a full stop.
   const isShort = text.split(" ").length <= MAX_NAME_WORD_COUNT
   const phrase = isShort ? text.replace(/\.$/, "") : text
   const kind = getLineKind({ text: phrase })
   if (kind === "label" || kind === "detail") return kind
-  if (kind === "aside") return "prose"
+  if (kind === "aside" || isCredit(text) || isNutrition(text)) return "prose"
   if (kind !== "unmeasured" && isDishName(phrase)) return "name"
-  if (kind === "instruction" || isNumberedStep(text)) return "step"
-  if (kind === "measured" || kind === "counted" || hasUnreadAmount(text)) return "ingredient"
-  if (kind === "unmeasured" && (namesFood(text) || / of \p{N}/u.test(text))) return "ingredient"
+  const isSlogan = isShort && isTitleCase(text) && !/[\p{N}.:]/u.test(text)
+  if (isLarge && (isSlogan || mayBeTitle(text))) return "name"
+  if (kind === "instruction" || isNumberedStep(text) || VARIATION_PATTERN.test(text)) return "step"
+  if (isIngredient(text, kind)) return "ingredient"
   if (splitSentences(phrase).some((sentence) => classifyLine(sentence) === "instruction"))
     return "step"
   const isPhrase =
-    ["food", "heading", "unmeasured"].includes(kind) || (kind === "phrase" && phrase === text)
+    ["food", "heading", "measured", "counted", "unmeasured"].includes(kind) ||
+    (kind === "phrase" && (phrase === text || namesFood(text)))
   return isShort && (isPhrase || isTitleCase(text)) ? "name" : "prose"
 }

@@ -1,4 +1,5 @@
-import { tidyLine } from "../../cleanLines"
+import { endsSentence, tidyLine } from "../../cleanLines"
+import { isDuration } from "../../parseDuration"
 import { startsWithAmount } from "../../text/classifyLine"
 import {
   estimateSkew,
@@ -18,6 +19,7 @@ export const MAX_LINE_COUNT = 1000
 
 // All in line heights.
 const MIN_GUTTER_WIDTH = 0.1
+const MAX_SENTENCE_GAP = 1
 const MAX_WORD_GAP = 3
 const MAX_AMOUNT_GAP = 6
 const MAX_INDENT = 2.5
@@ -55,7 +57,7 @@ function isInAmountColumn(cell: PlacedLine, lines: PlacedLine[]): boolean {
 }
 
 /** True where the lines above and below show the gap between `left` and `right` to be a gutter. */
-function isGutter(left: Box, right: Box, lines: PlacedLine[]): boolean {
+function isGutter(left: Box, right: Box, lines: PlacedLine[], minWidth: number): boolean {
   const neighbors = lines
     .map(({ box }) => box)
     .filter(
@@ -67,12 +69,13 @@ function isGutter(left: Box, right: Box, lines: PlacedLine[]): boolean {
   const isCrossed = neighbors.some(
     (box) => box.x < gapStart && getRight(box) > right.x + right.height,
   )
-  if (isCrossed && measureGap(left, right) < MIN_GUTTER_WIDTH) return false
+  if (isCrossed && measureGap(left, right) < minWidth) return false
   return neighbors.some(({ x }) => x > gapStart && x < right.x + MAX_INDENT * right.height)
 }
 
 function isAmountOf(left: PlacedLine, right: PlacedLine): boolean {
   if (left.text.length <= 3 && isMeasureUnit(right.text.split(" ", 1)[0])) return true
+  if (isDuration(right.text) && /^\d/.test(right.text)) return false
   const hasUnit = /\p{L}{2}/u.test(left.text)
   return isAmountCell(left.text) && !(hasUnit && startsWithAmount(right.text))
 }
@@ -90,7 +93,15 @@ function isOneLine(left: PlacedLine, right: PlacedLine, lines: PlacedLine[]): bo
     startsWithAmount(left.text)
   )
     return false
-  return !isGutter(left.box, right.box, lines)
+  // The wide spaces between the sentences of justified type can line up like a gutter.
+  const isBetweenSentences =
+    /^\p{Ll}/u.test(left.text) && endsSentence(left.text) && /^\p{Lu}/u.test(right.text)
+  return !isGutter(
+    left.box,
+    right.box,
+    lines,
+    isBetweenSentences ? MAX_SENTENCE_GAP : MIN_GUTTER_WIDTH,
+  )
 }
 
 /** True where two overlapping boxes both hold the start of one line. */

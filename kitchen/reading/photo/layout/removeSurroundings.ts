@@ -1,10 +1,11 @@
-import { isIngredientLike, startsWithAmount } from "../../text/classifyLine"
+import { classifyLine, isIngredientLike, startsWithAmount } from "../../text/classifyLine"
 import { parseDetails } from "../../text/parseDetails"
 import { listWords } from "../../text/vocabulary"
 import { getRight, isOnSameRow, mergeBoxes } from "../geometry"
 import { getMedian } from "../sequences"
 import { isKnownWord, namesDish, namesFood } from "../vocabulary"
 import { type PlacedLine, sortByRow } from "./placeLines"
+import { isNutrientRow } from "./smallPrint"
 
 const PAGE_NUMBER_PATTERN = /^[-–—[( ]{0,2}(?:page )?\d{1,4}[-–—\]) ]{0,2}$/i
 const NUMBERED_HEAD_PATTERN = /^\d{2,4} \P{Ll}{4,60}$|^\P{Ll}{4,60} \d{2,4}$|\| ?\d{1,3}$/u
@@ -44,7 +45,8 @@ function isFacingPage(column: PlacedLine[], widestColumnWidth: number, pageWidth
 
 function hasPageNumber({ text }: PlacedLine): boolean {
   return (
-    PAGE_NUMBER_PATTERN.test(text) || (NUMBERED_HEAD_PATTERN.test(text) && !isIngredientLike(text))
+    PAGE_NUMBER_PATTERN.test(text) ||
+    (NUMBERED_HEAD_PATTERN.test(text) && classifyLine(text) !== "measured")
   )
 }
 
@@ -66,6 +68,7 @@ function findRunningRow(lines: PlacedLine[]): PlacedLine[] {
 }
 
 function startsRecipe(text: string): boolean {
+  if (isNutrientRow(text)) return false
   return namesDish(text) || (startsWithAmount(text) && namesFood(text))
 }
 

@@ -1,4 +1,5 @@
 import { formatHeading } from "../../../recipe/sections"
+import { splitSentences } from "../../cleanLines"
 import { classifyLine } from "../../text/classifyLine"
 import { getSectionKind } from "../../text/sectionLabels"
 import { splitBefore } from "../sequences"
@@ -6,9 +7,7 @@ import { namesDish, namesFood } from "../vocabulary"
 import type { Paragraph } from "./buildParagraphs"
 import { findTitles, isComponentHeading } from "./findTitles"
 import { isTitleCase, isUpperCase } from "./paragraphKinds"
-
-const NUTRITION_PATTERN =
-  /^(?:nutrition|(?:per|each) (?:serving|portion))|\d ?(?:calories|kcal|cal\b)|\b(?:protein|fib(?:re|er)|carbs) \d|\d ?m?g\.? (?:sodium|cholesterol|carbo)/i
+import { isCredit, isNutrition } from "./smallPrint"
 
 /** The paragraphs of one recipe, by role. Logos, slogans and captions are in none. */
 export interface RecipeLayout {
@@ -27,7 +26,9 @@ function isSubheading({ text, lines }: Paragraph, next: Paragraph | undefined): 
   if (text.endsWith(":")) return true
   const isSetApart =
     lines[0].placement === "spaced" || (isUpperCase(text) && !isUpperCase(next.text))
-  if (isComponentHeading(text)) return isSetApart || !namesFood(text) || !text.includes(" ")
+  const mayEndList = next.kind === "step" && !isTitleCase(text) && !/^(?:for|to) /i.test(text)
+  if (isComponentHeading(text))
+    return isSetApart || !(namesFood(text) || mayEndList) || !text.includes(" ")
   return (
     isSetApart &&
     isTitleCase(text) &&
@@ -42,13 +43,21 @@ function isUnmeasuredIngredient(
   role: Role | undefined,
   next?: Paragraph,
 ): boolean {
-  const precedesList = next?.kind === "ingredient" && next.lines[0].placement === "adjacent"
+  const precedesFirstFood =
+    !role && next?.kind === "name" && namesFood(next.text) && !name.text.includes(" ")
+  const precedesList =
+    (next?.kind === "ingredient" || precedesFirstFood) && next.lines[0].placement === "adjacent"
   if (name.lines[0].typeSize > 1.3) return false
   if (role !== "ingredients") return precedesList && namesFood(name.text)
   const mayBeByline = isTitleCase(name.text) && name.text.includes(" ")
   return (
     namesFood(name.text) || name.lines[0].placement === "adjacent" || (precedesList && !mayBeByline)
   )
+}
+
+/** An introduction can end with advice: "My family loves this soup. Serve it with bread." */
+function isHeadnote({ kind, text }: Paragraph): boolean {
+  return kind === "step" && classifyLine(splitSentences(text)[0]) === "conversation"
 }
 
 function assignRoles(paragraphs: Paragraph[], title: Paragraph | undefined): RecipeLayout {
@@ -60,7 +69,8 @@ function assignRoles(paragraphs: Paragraph[], title: Paragraph | undefined): Rec
     if (paragraph === title) return
     if (kind === "label") role = getSectionKind(text)
     else if (kind === "detail") layout.details.push(paragraph)
-    else if (role === "notes" || NUTRITION_PATTERN.test(text)) layout.notes.push(paragraph)
+    else if (role === "notes" || isNutrition(text) || isCredit(text)) layout.notes.push(paragraph)
+    else if (title && !role && isHeadnote(paragraph)) layout.notes.push(paragraph)
     else if (kind === "ingredient" || kind === "step") {
       role = kind === "step" ? "steps" : "ingredients"
       layout[role].push(paragraph)

@@ -91,14 +91,18 @@ function disagreesWithFood(text: string): boolean {
   return words.length === 1 && namesFood(name) && hasPlural === (number === "1")
 }
 
-function listNumbers(text: string): string {
-  return text.match(/[\p{N}/]+/gu)?.join(" ") ?? ""
+function listNumbers(lines: { text: string }[]): string {
+  return lines.flatMap(({ text }) => text.match(/[\p{N}/]+/gu) ?? []).join(" ")
 }
 
-function isVisiblyMisread({ text, sources }: ScannedLine): boolean {
-  const wasRepaired = listNumbers(text) !== listNumbers(sources.map((line) => line.text).join(" "))
+/** The items of a list in running text share their sources, and are compared together. */
+function wasRepaired({ sources }: ScannedLine, ingredients: ScannedLine[]): boolean {
+  const items = ingredients.filter((item) => item.sources[0] === sources[0])
+  return listNumbers(items) !== listNumbers(sources)
+}
+
+function isVisiblyMisread(text: string): boolean {
   return (
-    wasRepaired ||
     hasMisreadNumber(text) ||
     hasUnreadableAmount(text) ||
     disagreesWithUnit(text) ||
@@ -131,7 +135,10 @@ function couldHideFraction(text: string, hasMisreadSigns: boolean): boolean {
 /** Returns the indexes of the `ingredients` whose amounts need to be checked against the photo. */
 export function findDoubtfulAmounts(ingredients: ScannedLine[]): number[] {
   const misreadLines = new Set(
-    ingredients.filter((line) => !isHeading(line.text) && isVisiblyMisread(line)),
+    ingredients.filter(
+      (line) =>
+        !isHeading(line.text) && (wasRepaired(line, ingredients) || isVisiblyMisread(line.text)),
+    ),
   )
   const hasMisreadSigns = misreadLines.size > 0
   const printsSlashedFractions =

@@ -13,6 +13,8 @@ function isCountable(word: string): boolean {
 /** "2 Ibs", "8 0z" and "at 3509" have units that look like digits. */
 function repairUnits(text: string): string {
   return text
+    .replace(/\b[Il]{2}b\b/g, "1lb")
+    .replace(/(\p{N} ?)(ups? )/gu, "$1c$2")
     .replace(/(^|[\p{N} (-])[I1|]b(s?)\b/gu, "$1lb$2")
     .replace(/(\p{N}[ -]?)0(z)\b/giu, "$1o$2")
     .replace(/\b((?:to|at) [2-5](?:00|25|50|75))[09]\b/gi, "$1°")
@@ -51,7 +53,7 @@ function repairSpacing(text: string): string {
 
 /** "1 Heat the oven" is a numbered step, not one of something. */
 function punctuateStepNumber(text: string): string {
-  const match = /^(\d{1,2}) (\p{Lu}\p{Ll}*,? \p{Ll}.*)$/u.exec(text)
+  const match = /^(\d{1,2}) (\p{Lu}\p{L}*,? \p{Ll}.*)$/u.exec(text)
   return match && classifyLine(match[2]) === "instruction" ? `${match[1]}. ${match[2]}` : text
 }
 

@@ -1,5 +1,7 @@
 import { findUnit } from "../../../amounts/units"
 import { endsSentence } from "../../cleanLines"
+import { startsWithAmount } from "../../text/classifyLine"
+import { isTitleCase } from "../../text/letterCase"
 import { isKnownWord, isMeasureUnit } from "../vocabulary"
 
 const MIN_WORD_LENGTH = 3
@@ -37,7 +39,12 @@ const SEPARATE_WORD_PATTERN =
 
 // "flour" without its ligature is another word, so only its context tells.
 const FLOUR_PATTERN =
-  /\b(?:cups?|c\.|\w*spoons?|sifted|purpose|plain|raising|rising|wheat) four\b|\b(?:the|remaining|add|sift|with|and) four(?=[,.;]| and\b)/gi
+  /\b(?:cups?|c\.|\w*spoons?|sifted|purpose|plain|raising|rising|wheat) four\b|\b(?:the|remaining|add|sift|with|and) four(?=[,.;]| and\b)|, four,(?! (?:or |and )?five)/gi
+
+// The bullets of a list in running text are read as full stops.
+const INLINE_BULLET_PATTERN = /([\p{L})]) [.·•](?!5|25|75) ?(?=\p{N})/gu
+// "Apple Pie IL" is "Apple Pie II."
+const ROMAN_NUMERAL_PATTERN = /(\p{Lu}\p{Ll}{1,20} |\. or )(?!1+\b)([Il1]{1,2}[Il1L]|l)(?=\.|$)/gu
 
 function findRespelling(word: string): string | undefined {
   const withoutZeros = word.replace(/0/g, "o")
@@ -83,6 +90,7 @@ function repairWord(original: string): string {
 function repairPunctuation(text: string): string {
   return text
     .replace(/(\p{L}[,;]|\p{Ll}{2}\.|\))(?=\p{L})/gu, "$1 ")
+    .replace(INLINE_BULLET_PATTERN, "$1, ")
     .replace(/ ([,;.])(?= |$)/g, "$1")
     .replace(/ ?\.{2,} ?/g, " ")
     .trim()
@@ -91,6 +99,15 @@ function repairPunctuation(text: string): string {
         ? `${word},`
         : match,
     )
+}
+
+/** ® is read as "@" or "?". A question mark is kept where it can end a sentence. */
+function repairTrademarks(text: string): string {
+  const isName = startsWithAmount(text) || (isTitleCase(text) && !text.endsWith("?"))
+  const pattern = isName
+    ? /(\p{Lu}[\p{L}'’]{1,20})[@?](?=[ ,]|$)/gu
+    : /(\p{Lu}[\p{L}'’]{1,20})(?:@(?=[ ,]|$)|\?(?= \p{Ll}))/gu
+  return text.replace(pattern, "$1®")
 }
 
 /** Joins "cinna mon", where neither part is a word and the whole is. */
@@ -107,7 +124,11 @@ function joinSplitWords(text: string): string {
 /** Corrects an unknown word that is one typical misreading away from a usual word of recipes. */
 export function repairSpelling(text: string): string {
   if (/www\.|https?:|\.com\b/i.test(text)) return text
-  return joinSplitWords(repairPunctuation(text))
+  return joinSplitWords(repairTrademarks(repairPunctuation(text)))
+    .replace(
+      ROMAN_NUMERAL_PATTERN,
+      (_, name: string, numeral: string) => name + "I".repeat(numeral.length),
+    )
     .replace(/\bT0\b/g, "TO")
     .replace(/\p{L}(?:[01]{0,2}\p{L})*/gu, repairWord)
     .replace(FLOUR_PATTERN, (match) => match.replace("four", "flour"))

@@ -68,6 +68,14 @@ describe("parseLine", () => {
     ["1 tsp five spice", "five spice"],
     ["Juice of 2 limes", "limes"],
     ["To serve: soured cream", "soured cream"],
+    ["2 cups peas, beans, and corn", "peas, beans, and corn"],
+    ["2 cups low-salt, gluten-free stock", "low-salt, gluten-free stock"],
+    ["3 pickled, spiced pears", "pickled, spiced pears"],
+    ["6 egg-sized turnips", "turnips"],
+    ["1 cup well-drained spinach", "spinach"],
+    ["2 cups cubes of stale bread", "stale bread"],
+    ["2 trout gutted and scaled", "trout"],
+    ["4 leeks no thicker than a thumb", "leeks"],
   ])("reads the name of %s", (raw, expected) => {
     expect(parseLine(raw).name).toBe(expected)
   })

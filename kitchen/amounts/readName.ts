@@ -18,7 +18,6 @@ const MODIFIERS: ReadonlySet<string> = new Set([
   ...PREPARATION_ADVERBS,
 ])
 const LEADING_FILLERS: ReadonlySet<string> = new Set([
-  ...MODIFIERS,
   ...ARTICLES,
   ...createWordSet(
     "and or of each plus the few some little about approx approximately optional additional more your",
@@ -28,11 +27,19 @@ const LEADING_FILLERS: ReadonlySet<string> = new Set([
 const COMMENT_OPENERS =
   createWordSet(`for to plus such at about approx approximately as if into like
   optional preferably ideally either perhaps divided separated removed dissolved scraped reserved room
-  weighing per each that which depending see eg including without you i but`)
+  weighing per each that which depending see eg including without you i but give no`)
 /** Participles that are part of a name before its noun, and a comment after it. */
 const NAMING_PARTICIPLES =
-  createWordSet(`blended broken combined cracked cut flaked made mixed pitted
-  pounded pressed ripped roasted seasoned skinned split stirred tied`)
+  createWordSet(`blended broken butterflied combined cracked cut deboned filleted flaked flattened
+  gutted made mixed pared pitted pounded pressed ripped roasted scalded scaled seasoned segmented
+  skinned split stirred stoned tied unwrapped`)
+/** Forms that describe a food and cannot name one: "baked", "low-salt", "gluten-free". */
+const ADJECTIVE_PATTERN =
+  /^(?:low|high|part|whole|reduced|extra)-|(?:[^e]ed|-(?:free|quality|style|cut|old))$/
+/** Compounds that give only a size or a preparation: "egg-sized", "well-drained". */
+const COMPOUND_MODIFIER_PATTERN = /^well-|-(?:sized?|thin|thick|cooked)$/
+/** Shapes that can stand between a measure and its food: "2 cups cubes of stale bread". */
+const SHAPE_NOUNS = createWordSet("chunks cubes pieces slices strips")
 /** Foods that are sold prepared, so the participle stays in the name. */
 const PREPARED_FOOD_PATTERN =
   /^(?:minced (?:beef|lamb|pork|turkey|chicken|veal|meat)|crushed (?:red|tomatoes|pineapple|chillies|ice)|shredded (?:coconut|suet|wheat)|toasted sesame|mashed potato(?:es)?|boiled ham)$/
@@ -41,6 +48,15 @@ const COMMENT_ALTERNATIVES = createWordSet(
 )
 const NAME_SYMBOLS = "&/%'’\"“”‘®™.#"
 const MAX_NAME_TOKEN_COUNT = 40
+
+function isModifier(key: string): boolean {
+  return MODIFIERS.has(key) || COMPOUND_MODIFIER_PATTERN.test(key)
+}
+
+function canBeNoun({ kind, key }: Token): boolean {
+  if (kind !== "word" || ADJECTIVES.has(key) || CONJUNCTIONS.has(key) || key === "but") return false
+  return !ADJECTIVE_PATTERN.test(key)
+}
 
 /** True where the comma at `index` separates foods, as in "cod, pollock or haddock". */
 function isListComma(tokens: readonly Token[], index: number): boolean {
@@ -56,20 +72,31 @@ function isListComma(tokens: readonly Token[], index: number): boolean {
   return false
 }
 
+/** True for the last comma of "peas, beans, and corn", given that an earlier one started a list. */
+function isSerialComma(tokens: readonly Token[], index: number): boolean {
+  return tokens[index].key === "," && getToken(tokens, index + 1).key === "and"
+}
+
 function isPreparedFood(tokens: readonly Token[], index: number): boolean {
   return PREPARED_FOOD_PATTERN.test(`${tokens[index].key} ${getToken(tokens, index + 1).key}`)
+}
+
+function isLeadingFiller(tokens: readonly Token[], index: number): boolean {
+  const { key } = tokens[index]
+  if (SHAPE_NOUNS.has(key)) return getToken(tokens, index + 1).kind === "word"
+  return (LEADING_FILLERS.has(key) || isModifier(key)) && !isPreparedFood(tokens, index)
 }
 
 function skipToName(tokens: readonly Token[], startIndex: number): number {
   let index = startIndex
   while (index < Math.min(tokens.length, startIndex + MAX_NAME_TOKEN_COUNT)) {
-    const { kind, key } = tokens[index]
+    const { kind } = tokens[index]
     if (kind === "number") {
       const amount = readAmount(tokens, index)
       if (!amount || /^(?:%|year)/.test(tokens[amount.endIndex - 1].key)) break
       index = amount.endIndex
     } else if (kind === "symbol") index = Math.max(index + 1, skipBrackets(tokens, index))
-    else if (LEADING_FILLERS.has(key) && !isPreparedFood(tokens, index)) index++
+    else if (isLeadingFiller(tokens, index)) index++
     else break
   }
   return index
@@ -122,6 +149,7 @@ function isBracketedAlternative(innerTokens: readonly Token[]): boolean {
 export function readName(tokens: readonly Token[], startIndex: number): Token[] {
   const nameTokens: Token[] = []
   let hasNoun = false
+  let isList = false
   let index = skipToName(tokens, startIndex)
   const endIndex = Math.min(tokens.length, index + MAX_NAME_TOKEN_COUNT)
   while (index < endIndex) {
@@ -133,14 +161,11 @@ export function readName(tokens: readonly Token[], startIndex: number): Token[] 
       index = bracketsEndIndex
       continue
     }
-    if (hasNoun && endsName(tokens, index)) break
-    if (!MODIFIERS.has(token.key) || isPreparedFood(tokens, index)) {
+    if (hasNoun && endsName(tokens, index) && !(isList && isSerialComma(tokens, index))) break
+    isList ||= hasNoun && token.key === ","
+    if (!isModifier(token.key) || isPreparedFood(tokens, index)) {
       nameTokens.push(token)
-      hasNoun ||=
-        token.kind === "word" &&
-        !ADJECTIVES.has(token.key) &&
-        !CONJUNCTIONS.has(token.key) &&
-        token.key !== "but"
+      hasNoun ||= canBeNoun(token)
     } else if (nameTokens.at(-1)?.key === ",") nameTokens.pop()
     index++
   }

@@ -21,7 +21,7 @@ export const APPROXIMATION_WORDS = createWordSet(`about approx approximately aro
 /** Participles that say what the cook does to a food, and not which food it is. */
 export const PREPARATION_WORDS = createWordSet(`beaten boiled boned bruised chilled chopped cleaned
   cooked cooled cored crumbled crushed cubed defrosted deseeded deveined diced drained grated halved
-  hulled juiced julienned mashed melted minced packed peeled picked quartered refrigerated rinsed
+  hulled juiced julienned mashed melted minced packed peeled picked pulverized quartered refrigerated rinsed
   scrubbed seeded shaved shelled shredded shucked sieved sifted sliced slivered smashed snipped
   soaked softened squeezed stemmed strained thawed toasted torn trimmed warmed washed whisked zested`)
 

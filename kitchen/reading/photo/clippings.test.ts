@@ -102,6 +102,17 @@ describe("a line recognised across a gutter", () => {
     expect(draft.ingredients).toEqual(["2 cups oats", "2 eggs", "1 cup milk"])
   })
 
+  it("is split before a whole number, and flagged", () => {
+    const draft = readDraft(`
+      Oat Bars
+      2 cups oats      1 cup milk
+      2 tsp honey      1 egg
+      1 cup hazelnuts 1 1/2 tsp salt
+
+      Mix everything well and bake.`)
+    expect(draft.doubtful.map((index) => draft.ingredients[index])).toContain("1 1/2 tsp salt")
+  })
+
   it("is left whole where it is a step under both columns", () => {
     const draft = readDraft(`
       Oat Bars
@@ -127,6 +138,28 @@ it("keeps two-column lists apart where the step between them is short", () => {
     ["2 cups oats", "1 cup milk", "1 egg", "1 tsp salt"],
     ["1 lb peas", "3 cups stock", "1 onion", "1 carrot"],
   ])
+})
+
+it("keeps an amount that stands beside a nutrition panel", () => {
+  const draft = readDraft(`
+    Nutrition Facts      Oat Bars
+    Total Fat 3g         12 dates
+    Sodium 210mg         250 g oats
+    Protein 5g           Mix and bake.`)
+  expect(draft.ingredients).toEqual(["12 dates", "250 g oats"])
+})
+
+it("keeps a one-sentence recipe that follows another", () => {
+  const drafts = readDrafts(
+    `Oat Bars.\n${LIST_AND_METHOD}\n\nPlum Sauce.\nAdd plums to Hard Sauce.`,
+  )
+  expect(drafts[1]).toMatchObject({ title: "Plum Sauce", steps: ["Add plums to Hard Sauce."] })
+})
+
+it("reads a yield that has no label", () => {
+  expect(readDraft(`Oat Bars\n${LIST_AND_METHOD}\n\nAbout 16 bars.`).yieldText).toBe(
+    "about 16 bars",
+  )
 })
 
 it("starts the list after an introduction that fills its last line", () => {

@@ -101,9 +101,13 @@ function isDoubtfulStep(step: Paragraph): boolean {
   )
 }
 
-function readLayout(layout: RecipeLayout, pages: RecognizedPage[]): Draft | undefined {
-  const draft = readText(formatLayout(layout))
-  if (!draft) return undefined
+/** Among other recipes, a title and one instruction are a recipe, though the text reader needs more. */
+function readShortRecipe({ title, ingredients, steps }: RecipeLayout): Draft | undefined {
+  if (!title || ingredients.length > 0) return undefined
+  return { title: title.text, ingredients: [], steps: steps.map(({ text }) => text) }
+}
+
+function addScanDetails(draft: Draft, layout: RecipeLayout, pages: RecognizedPage[]): Draft {
   const paragraphs = matchParagraphs(draft.ingredients, [...layout.ingredients, ...layout.steps])
   return {
     ...draft,
@@ -126,5 +130,9 @@ export function readScannedPages(pages: RecognizedPage[]): Draft[] {
   const readablePages = pages.map((page) =>
     classifyPage(page) === "readable" ? page : { ...page, blocks: [] },
   )
-  return layOutRecipes(readablePages).flatMap((layout) => readLayout(layout, pages) ?? [])
+  const layouts = layOutRecipes(readablePages)
+  return layouts.flatMap((layout) => {
+    const draft = readText(formatLayout(layout)) ?? (layouts.length > 1 && readShortRecipe(layout))
+    return draft ? addScanDetails(draft, layout, pages) : []
+  })
 }

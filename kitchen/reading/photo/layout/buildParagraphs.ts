@@ -2,7 +2,7 @@ import { stripBullet } from "../../cleanLines"
 import { isOnSameRow } from "../geometry"
 import { splitBefore } from "../sequences"
 import { isKnownWord, namesDish, namesFood } from "../vocabulary"
-import { splitTrailingYield, stripBadges } from "./detailLines"
+import { labelBareYield, splitTrailingYield, stripBadges } from "./detailLines"
 import { type FlowLine, isLargeType } from "./flowLines"
 import {
   type ParagraphKind,
@@ -78,9 +78,9 @@ function joinLines(lines: PageLine[]): Paragraph[] {
   if (kind === "ingredient")
     return splitRunInList(text).map((item) => ({ text: item, kind, lines }))
   if (kind !== "name") return [{ text, kind, lines }]
-  return splitTrailingYield(text).map((part) => ({
+  return splitTrailingYield(text).map((part, index) => ({
     text: part,
-    kind: classifyParagraph(part),
+    kind: index === 0 ? "name" : "detail",
     lines,
   }))
 }
@@ -88,7 +88,7 @@ function joinLines(lines: PageLine[]): Paragraph[] {
 export function buildParagraphs(pageLines: PageLine[]): Paragraph[] {
   const lines = pageLines.map((line) => {
     const unmarkedText = stripInlineLabel(stripBullet(line.text))
-    const text = stripBadges(unmarkedText)
+    const text = labelBareYield(stripBadges(unmarkedText))
     const kind = classifyParagraph(text, isLargeType(line))
     return { ...line, text, kind, hasMarker: unmarkedText !== line.text }
   })

@@ -1,11 +1,14 @@
+import { startsLowerCase } from "../../text/letterCase"
 import { isDetailLabel, parseDetails } from "../../text/parseDetails"
 import { getMiddle, getRight } from "../geometry"
+import { namesDish } from "../vocabulary"
 import type { PlacedLine } from "./placeLines"
 
 // In line heights.
 const MAX_VALUE_DISTANCE = 1.8
 const MAX_BADGE_WORD_COUNT = 3
 const TRAILING_YIELD_PATTERN = /^(.{3,80}?)[ ,–—-]{1,3}(\(?(?:serves|makes|yields?|servings)\b.*)$/i
+const BARE_YIELD_PATTERN = /^About [\d½]{1,3} (?:dozen(?: (\p{L}+))?|(\p{L}+))\.?$/iu
 
 function findValue(label: PlacedLine, lines: PlacedLine[]): PlacedLine | undefined {
   return lines.find(
@@ -39,6 +42,15 @@ export function stripBadges(text: string): string {
     if (!/^\p{Lu}+$/u.test(words.pop() ?? "")) break
   }
   return text
+}
+
+/** Adds the "Makes" that packets omit from "About 16 brownies" and "About 4 dozen". */
+export function labelBareYield(text: string): string {
+  const match = BARE_YIELD_PATTERN.exec(text)
+  const noun = match?.[1] ?? match?.[2]
+  return match && !startsLowerCase(text) && (!noun || namesDish(noun))
+    ? `Makes ${text.toLowerCase()}`
+    : text
 }
 
 /** Splits "Oat Bars Serves 6" into a name and a yield. Any other text is returned as one item. */

@@ -11,7 +11,7 @@ import { endsWithHomeTown } from "./smallPrint"
 const COMPONENT_PATTERN =
   /^(?:for (?:the )?|to (?:serve|finish|decorate|assemble)\b)|\b(?:base|batter|crust|directions|dough|dressing|filling|frosting|garnish|glaze|icing|ingredients|layer|marinade|mixture|pastry|sauce|streusel|syrup|topping)[.:]?$|^(?:cake|meringue|salad|crumble)[.:]?$|:$/i
 const SLOGAN_PATTERN =
-  /[!?®™©]|\b(?:recipes?|cook ?book|cookin|kitchens?|chapter|continued|cont'd|you|your|we|try|new|free|brand|company|co|inc|ltd|mrs?|since|serves|servings?|prep)\b|^minutes\b/i
+  /[!?©]|[®™]$|\b(?:recipes?|cook ?book|cookin|kitchens?|chapter|continued|cont'd|you|your|we|try|new|free|brand|company|co|inc|ltd|mrs?|since|serves|servings?|prep)\b|^minutes\b/i
 const CHAPTER_PATTERN =
   /^(?:appetizers|beverages|breads|cakes|cand(?:y|ies)|casseroles|cookies|desserts|main dishes|meats|pies|puddings|salads|sauces|soups|vegetables)(?:(?:,| and| &) \S+){0,2}\.?$|\b(?:casseroles|desserts|dinners|dishes|favou?rites|ideas|meals|salads|soups|suppers)\.?$/i
 const HEADLINE_PATTERN = /\b(?:is|are|has|can be|will|makes|wins|adds|gives|goes)\b|\p{L}: \S/iu
@@ -55,11 +55,16 @@ function scoreWording(name: Paragraph): number {
   return score
 }
 
+function isCandidate(paragraph: Paragraph): boolean {
+  const text = stripTitleLabel(paragraph.text)
+  return paragraph.kind === "name" && /\p{L}{3}/u.test(text) && !/^(?:recipe|for)\W*$/i.test(text)
+}
+
 /** Scores the evidence that `rival`, which is nearer the list than `name`, is the real title. */
 function scoreRival(rival: Paragraph, name: Paragraph): number {
-  const { kind, text, lines } = rival
+  const { text, lines } = rival
   // A name directly below another is its subtitle or byline.
-  if (kind !== "name" || lines[0].placement === "adjacent" || scoreWording(rival) < 2) return 0
+  if (!isCandidate(rival) || lines[0].placement === "adjacent" || scoreWording(rival) < 2) return 0
   const namesPart = !text.includes(" ") && listWords(name.text).includes(listWords(text)[0])
   const isProminent = isUpperCase(text) || isLargeType(lines[0]) || namesDish(text)
   return isProminent && !namesPart ? 3.5 : 1
@@ -67,12 +72,10 @@ function scoreRival(rival: Paragraph, name: Paragraph): number {
 
 /** Scores `paragraph` as the title of the recipe whose list or steps start after `following`. */
 function scoreTitle(paragraph: Paragraph, following: Paragraph[]): number {
-  const text = stripTitleLabel(paragraph.text)
-  if (paragraph.kind !== "name" || !/\p{L}{3}/u.test(text) || /^(?:recipe|for)\W*$/i.test(text))
-    return -Infinity
+  if (!isCandidate(paragraph)) return -Infinity
   // Size counts only up to a point: the largest type is often a brand or a headline.
   const sizeScore = Math.max(-1, Math.min(1.2, 3 * (getTypeSize(paragraph) - 1)))
-  const labelScore = text === paragraph.text ? 0 : 2
+  const labelScore = stripTitleLabel(paragraph.text) === paragraph.text ? 0 : 2
   const distanceCost = Math.min(2.5, 0.4 * sumBy(following, ({ lines }) => lines.length))
   const rivalCost = Math.max(0, ...following.map((other) => scoreRival(other, paragraph)))
   return scoreWording(paragraph) + sizeScore + labelScore - distanceCost - rivalCost

@@ -1,5 +1,6 @@
 import { splitSentences, stripStepNumber } from "../../cleanLines"
 import { type LineKind, classifyLine, startsWithAmount } from "../../text/classifyLine"
+import { startsLowerCase } from "../../text/letterCase"
 import { getSectionKind } from "../../text/sectionLabels"
 import { isCompleteIngredient, splitIngredientList } from "../../text/splitInlineLists"
 import { getLineKind } from "../../text/textLines"
@@ -85,8 +86,11 @@ export function splitRunInList(text: string): string[] {
 
 /** A number in the middle of a line, as in "Phone 4-2210", is an amount only beside a food. */
 function isIngredient(text: string, kind: LineKind): boolean {
+  const isMidSentence = startsLowerCase(text) && splitSentences(text).length > 1
+  if (isMidSentence) return false
   if (hasUnreadAmount(text) || PART_OF_FOOD_PATTERN.test(text)) return true
-  const isAboutFood = namesFood(text) || / of \p{N}/u.test(text)
+  const isAboutFood =
+    namesFood(text) || / of \p{N}/u.test(text) || isMeasureUnit(text.split(" ")[1] ?? "")
   if (kind === "unmeasured") return isAboutFood
   return (kind === "measured" || kind === "counted") && (isAboutFood || startsWithAmount(text))
 }

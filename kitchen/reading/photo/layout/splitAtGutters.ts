@@ -63,14 +63,15 @@ function cutNutrientValue(
   { text, box }: PlacedLine,
   neighbors: PlacedLine[],
 ): TextPair | undefined {
-  const [, value, rest] = /^(\d{1,3}%|\d{2,3}) (.+)/.exec(text) ?? []
+  const [, value, rest] = /^(\d{0,3}%|\d{2,3}) (.+)/.exec(text) ?? []
+  if (!value) return undefined
   const endsNutrientRow = neighbors.some(
     (other) =>
       other.box.x < box.x &&
       Math.abs(other.box.y - box.y) < box.height &&
-      isNutrientRow(other.text),
+      (value.endsWith("%") ? isNutrientRow(other.text) : /^calories$/i.test(other.text)),
   )
-  return value && endsNutrientRow ? [value, rest] : undefined
+  return endsNutrientRow ? [value, rest] : undefined
 }
 
 /** Cuts "⅓ cup sugar. Raisins.": old books end each ingredient with a full stop. */
@@ -101,7 +102,9 @@ function findCut(line: PlacedLine, x: number, neighbors: PlacedLine[]): TextPair
   if (rightColumn.length < 2 || leftColumn.length < 2) return undefined
 
   const cuts = listCuts(line, x)
-  const ingredientCut = cuts.find(([, right]) => isCompleteIngredient(right))
+  const ingredientCut = cuts.find(
+    ([left, right]) => isCompleteIngredient(right) && !/\p{N}$/u.test(left),
+  )
   const fullLines = leftColumn.filter(
     ({ box }) =>
       Math.abs(box.x - line.box.x) < MAX_INDENT * height &&
@@ -116,6 +119,14 @@ function findCut(line: PlacedLine, x: number, neighbors: PlacedLine[]): TextPair
   return isBesideProse || (isCompleteIngredient(left) && !isUnfinished(left))
     ? ingredientCut
     : undefined
+}
+
+/** The position of a cut at a gutter is an estimate, so the numbers beside it need checking. */
+function markAsDoubtful(line: PlacedLine): PlacedLine {
+  return {
+    ...line,
+    sources: line.sources.map((source) => ({ ...source, hasDoubtfulNumber: true })),
+  }
 }
 
 function cutLine(line: PlacedLine, x: number, [left, right]: TextPair): PlacedLine[] {
@@ -142,7 +153,8 @@ function splitLine(line: PlacedLine, neighbors: PlacedLine[]): PlacedLine[] {
   for (const { x } of neighbors.map((neighbor) => neighbor.box)) {
     const crossesEdge = x > box.x + MIN_COLUMN_WIDTH * box.height && x < getRight(box) - box.height
     const cut = crossesEdge && findCut(line, x, neighbors)
-    if (cut) return cutLine(line, x, cut).flatMap((part) => splitLine(part, neighbors))
+    if (cut)
+      return cutLine(markAsDoubtful(line), x, cut).flatMap((part) => splitLine(part, neighbors))
   }
   return [line]
 }

@@ -1,5 +1,6 @@
 import { endsSentence } from "../../cleanLines"
 import { classifyLine, startsWithAmount } from "../../text/classifyLine"
+import { startsLowerCase } from "../../text/letterCase"
 import { getRight } from "../geometry"
 import type { Box } from "../recognizedPage"
 import { namesDish, namesFood } from "../vocabulary"
@@ -46,10 +47,6 @@ interface Context {
   next?: ClassifiedLine
 }
 
-function startsLowerCase({ text }: FlowLine): boolean {
-  return /^\p{Ll}/u.test(text)
-}
-
 /** True where `text` cannot end a phrase: "cut into", "all-". */
 export function isUnfinished(text: string): boolean {
   return UNFINISHED_PATTERN.test(text)
@@ -78,7 +75,7 @@ function continuesWithAmount({ line, group, previous }: Context): boolean {
   const isHanging = isIndented(line, group[0])
   if (DIMENSION_PATTERN.test(line.text)) return isHanging || isUnfinished(previous.text)
   if (QUALIFIER_PATTERN.test(line.text)) return isHanging || !namesFood(line.text)
-  const endsWithNumber = /\p{N}$/u.test(previous.text) && startsLowerCase(line)
+  const endsWithNumber = /\p{N}$/u.test(previous.text) && startsLowerCase(line.text)
   return endsWithNumber || (isHanging && isUnfinished(previous.text))
 }
 
@@ -86,15 +83,15 @@ function continuesIngredient(context: Context): boolean {
   const { line, group, previous } = context
   const endsWithFullStop = previous.text.endsWith(".") && endsSentence(previous.text)
   if (line.placement === "spaced" || line.kind === "detail") return false
-  if (endsWithFullStop && !(startsLowerCase(line) && isIndented(line, group[0]))) return false
+  if (endsWithFullStop && !(startsLowerCase(line.text) && isIndented(line, group[0]))) return false
   if (splitRunInList(group[0].text).length > 1)
-    return (line.followsFullLine && line.kind !== "step") || startsLowerCase(line)
+    return (line.followsFullLine && line.kind !== "step") || startsLowerCase(line.text)
   if (line.kind === "ingredient") return continuesWithAmount(context)
   if (isUnfinished(previous.text) || /^\(|^\P{L}+$/u.test(line.text)) return true
 
   const isComplete = group.some(({ text }) => namesFood(text)) && !previous.text.endsWith(",")
   const isWrapped = isIndented(line, group[0]) && line.followsFullLine
-  if (!startsLowerCase(line)) {
+  if (!startsLowerCase(line.text)) {
     const isInBrandName = /(?:^| )\p{Lu}\S*$/u.test(previous.text)
     if (line.kind === "step") return false
     return isComplete
@@ -144,14 +141,15 @@ function continuesAfterSentence({ line, group, previous, next }: Context): boole
 function continuesProse(context: Context): boolean {
   const { line, group, previous, next } = context
   if (previous.text.endsWith(":")) return false
-  if (endsSentence(previous.text) && !startsLowerCase(line)) return continuesAfterSentence(context)
-  if (isUnfinished(previous.text) || (previous.text.endsWith(",") && startsLowerCase(line)))
+  if (endsSentence(previous.text) && !startsLowerCase(line.text))
+    return continuesAfterSentence(context)
+  if (isUnfinished(previous.text) || (previous.text.endsWith(",") && startsLowerCase(line.text)))
     return true
   if (line.kind === "ingredient") {
-    const isInStep = group.some(({ kind }) => kind === "step") || startsLowerCase(line)
+    const isInStep = group.some(({ kind }) => kind === "step") || startsLowerCase(line.text)
     return isInStep && line.followsFullLine && next?.kind !== "ingredient"
   }
-  return startsLowerCase(line) || (line.placement === "adjacent" && line.followsFullLine)
+  return startsLowerCase(line.text) || (line.placement === "adjacent" && line.followsFullLine)
 }
 
 /** True where `line` is a wrapped part of the paragraph whose lines so far are `group`. */
@@ -167,16 +165,16 @@ export function continuesParagraph(
   const startsStep =
     isNumberedStep(line.text) && /\p{L}/u.test(line.text) && !isUnfinished(previous.text)
   if (line.hasMarker || startsStep || first.kind === "label") return false
-  if (changesTypeSize(context) && !startsLowerCase(line)) return false
-  if (line.kind === "label" && !startsLowerCase(line)) return false
+  if (changesTypeSize(context) && !startsLowerCase(line.text)) return false
+  if (line.kind === "label" && !startsLowerCase(line.text)) return false
   if (isCredit(first.text))
-    return previous.text.endsWith(",") || isUnfinished(previous.text) || startsLowerCase(line)
+    return previous.text.endsWith(",") || isUnfinished(previous.text) || startsLowerCase(line.text)
   if (first.kind === "ingredient") return continuesIngredient(context)
-  if (first.kind === "detail") return startsLowerCase(line) && line.followsFullLine
+  if (first.kind === "detail") return startsLowerCase(line.text) && line.followsFullLine
   if (group.some(({ kind }) => kind !== "name")) return continuesProse(context)
 
   const followsFullLine = line.followsFullLine && line.placement !== "spaced"
-  const isWrapped = (followsFullLine || isUnfinished(previous.text)) && startsLowerCase(line)
+  const isWrapped = (followsFullLine || isUnfinished(previous.text)) && startsLowerCase(line.text)
   const startsIngredient = line.kind === "ingredient" && !/\p{N}$/u.test(previous.text)
   return continuesTitle(context) || (isWrapped && !startsIngredient && !isTitleCase(first.text))
 }

@@ -90,6 +90,7 @@ function repairWord(original: string): string {
 function repairPunctuation(text: string): string {
   return text
     .replace(/(\p{L}[,;]|\p{Ll}{2}\.|\))(?=\p{L})/gu, "$1 ")
+    .replace(/(\p{Ll}[,;])(?=\p{N})/gu, "$1 ")
     .replace(INLINE_BULLET_PATTERN, "$1, ")
     .replace(/ ([,;.])(?= |$)/g, "$1")
     .replace(/ ?\.{2,} ?/g, " ")

@@ -37,21 +37,29 @@ function omitsIngredients(published: string[], displayed: string[]): boolean {
   )
 }
 
+/** True where the `displayed` steps include the `published` ones. */
+export function containsMethod(displayed: string[], published: string[]): boolean {
+  return containsText(displayed, published, MIN_DISPLAYED_COVERAGE)
+}
+
 /** Lists the `displayed` steps that follow the last of the `published` ones. */
-function listOmittedSteps(published: string[], displayed: string[]): string[] {
-  if (!containsText(displayed, published, MIN_DISPLAYED_COVERAGE)) return []
+function listLaterSteps(published: string[], displayed: string[]): string[] {
+  if (!containsMethod(displayed, published)) return []
   const publishedSteps = new Set(published)
   const lastStepWords = new Set(listWords(published.at(-1) ?? ""))
   const isPublished = (step: string): boolean =>
     publishedSteps.has(step) ||
     measureCoverage(listWords(step), lastStepWords) >= MIN_SAME_STEP_COVERAGE
   const lastIndex = displayed.findLastIndex((step) => !isHeading(step) && isPublished(step))
-  const laterSteps = lastIndex < 0 ? [] : displayed.slice(lastIndex + 1)
-  // A single closing sentence that gives no instruction is a tip or a sign-off.
-  const continuesMethod =
+  return lastIndex < 0 ? [] : displayed.slice(lastIndex + 1)
+}
+
+/** A single closing sentence with no known imperative may be a tip or a sign-off instead. */
+function continuesMethod(laterSteps: string[]): boolean {
+  return (
     laterSteps.filter(endsSentence).length > 1 ||
     laterSteps.some((step) => classifyLine(step) === "instruction")
-  return continuesMethod ? laterSteps : []
+  )
 }
 
 /** Completes and flags a `published` recipe that is only a part of the `displayed` one. */
@@ -60,12 +68,12 @@ export function addOmittedLines(published: Draft, displayed: Draft): Draft {
     omitHeadings(published.ingredients),
     omitHeadings(displayed.ingredients),
   )
-  const omittedSteps = listOmittedSteps(published.steps, displayed.steps)
-  if (!lacksIngredients && omittedSteps.length === 0) return published
+  const laterSteps = listLaterSteps(published.steps, displayed.steps)
+  if (!lacksIngredients && laterSteps.length === 0) return published
   return {
     ...published,
     ingredients: lacksIngredients ? displayed.ingredients : published.ingredients,
-    steps: [...published.steps, ...omittedSteps],
+    steps: continuesMethod(laterSteps) ? [...published.steps, ...laterSteps] : published.steps,
     needsReview: true,
   }
 }

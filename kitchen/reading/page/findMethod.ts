@@ -26,7 +26,7 @@ const WEIGHTS = {
 }
 const MIN_EVIDENCE = 1
 // Above the ingredients, a post often tells the method before its recipe card states it.
-const PRECEDING_SECTION_PENALTY = 0.7
+const PRECEDING_SECTION_PENALTY = 0.9
 
 function measureShare(lines: PageLine[], isMatch: (line: PageLine) => boolean): number {
   return lines.filter(isMatch).length / lines.length

@@ -112,6 +112,11 @@ describe("JSON-LD that omits lines of the page", () => {
 
   test.each([
     ["list items", `<h2>Method</h2><ol>${buildItems([...STEPS, ...laterSteps])}</ol>`, laterSteps],
+    [
+      "items with photos",
+      `<h2>Method</h2><ol>${buildItems([...STEPS, ...laterSteps].map((step) => `${step}<img srcset="${"a.jpg 1w,".repeat(500)}">`))}</ol>`,
+      laterSteps,
+    ],
     ["paragraphs", `<h2>Method</h2><p>${[...STEPS, ...laterSteps].join("<p>")}`, laterSteps],
     [
       "a section",
@@ -126,11 +131,20 @@ describe("JSON-LD that omits lines of the page", () => {
   })
 
   test.each([
-    ["notes", `${ingredientList}${method}<h3>Notes</h3><ul>${buildItems(laterSteps)}</ul>`],
     [
-      "a closing remark",
-      `${ingredientList}<h2>Method</h2><ol>${buildItems([...STEPS, "Leeks are at their best in winter."])}</ol>`,
+      "may be a remark",
+      `<h2>Method</h2><ol>${buildItems([...STEPS, "Leeks are at their best in winter."])}</ol>`,
     ],
+    [
+      "is outside the text that is read",
+      `<div class="promo"><ol>${buildItems([...STEPS, ...laterSteps])}</ol></div>`,
+    ],
+  ])("is only flagged where a later step %s", (_, section) => {
+    expect(readBody(ingredientList + section)).toMatchObject({ steps: STEPS, needsReview: true })
+  })
+
+  test.each([
+    ["notes", `${ingredientList}${method}<h3>Notes</h3><ul>${buildItems(laterSteps)}</ul>`],
     [
       "the list in other units",
       `${ingredientList}<ul>${buildItems(["450 g leeks", "9 g salt", "60 g bread", "14 g butter"])}</ul>${method}`,

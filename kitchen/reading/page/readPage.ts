@@ -1,9 +1,10 @@
 import type { Draft } from "../../recipe/draft"
 import { listContentLines } from "../../recipe/sections"
 import { parseHtml } from "../html/parseHtml"
-import { addOmittedLines } from "./addOmittedLines"
+import { addOmittedLines, containsMethod } from "./addOmittedLines"
 import { findEmbeddedJsonLd } from "./findEmbeddedJsonLd"
 import { findJsonLd } from "./findJsonLd"
+import { findLongerSection } from "./findLongerSection"
 import { findMicrodata } from "./findMicrodata"
 import { reconcileIngredients } from "./reconcileIngredients"
 import { isPlausibleRecipe } from "./isPlausibleRecipe"
@@ -13,7 +14,6 @@ import { readPageLayout } from "./readPageLayout"
 import { readSchemaRecipes } from "./readSchemaRecipes"
 import { type RecipeCard, readRecipeCard } from "./recipeCard"
 import { resolveWebUrl } from "./resolveWebUrl"
-import { showsFurtherLines } from "./showsFurtherLines"
 
 // A post may give a dish with its sauce and its side. More recipes than this make a listing.
 const MAX_POST_RECIPE_COUNT = 3
@@ -62,14 +62,21 @@ function readWholePage(html: string, url: string, jsonLdDrafts: Draft[]): Draft 
   const draft = addOmittedLines(mergeDrafts(structuredDraft, layoutDraft), layoutDraft)
   if (!hasIngredients(draft) || (!structuredDraft && !isPlausibleRecipe(draft))) return undefined
   const isGuessed =
-    draft.ingredients !== structuredDraft?.ingredients || draft.steps !== structuredDraft.steps
+    draft.needsReview ||
+    draft.ingredients !== structuredDraft?.ingredients ||
+    draft.steps !== structuredDraft.steps
   return { ...draft, needsReview: isGuessed || draft.steps.length === 0 }
 }
 
 /** Adds the lines that the page displays and `draft` omits. Most pages need not be parsed for it. */
 function completeFromPage(draft: Draft, html: string, card: RecipeCard): Draft {
-  if (!showsFurtherLines(html, draft, card.ingredientLines)) return draft
-  return addOmittedLines(draft, readPageLayout(parseHtml(html), ""))
+  const longerSection = findLongerSection(html, draft, card.ingredientLines)
+  if (!longerSection) return draft
+  const layoutDraft = readPageLayout(parseHtml(html), "")
+  const completedDraft = addOmittedLines(draft, layoutDraft)
+  const hasUnreadSteps =
+    longerSection === "steps" && !containsMethod(layoutDraft.steps, draft.steps)
+  return hasUnreadSteps ? { ...completedDraft, needsReview: true } : completedDraft
 }
 
 /** Reads the recipe on a web page, if it has one. `url` is "" for a saved file. */

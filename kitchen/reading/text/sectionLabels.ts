@@ -38,7 +38,7 @@ const LABELS: Record<SectionKind, string[]> = {
     "you (?:may|might) also like|(?:shop|buy|order) (?:the |this )?(?:ingredients|recipe)",
     "tipps?|hinweise?|notizen|anmerkungen|astuces?|conseils?|remarques?|notas?|consejos?",
     "consigli|dicas?|opmerkingen|uwagi",
-    "serving suggestions?|conservation|conservazione|aufbewahrung",
+    "conservation|conservazione|aufbewahrung",
     "(?:kitchen |special )?(?:tools|utensils)|(?:besonderes )?zubehor|utensili(?:en|os)|ustensiles",
     "nahrwerte?|voedingswaarden?|nae?rings(?:innhold|indhold|varden?)|valeurs nutritionnelles",
     "valori nutrizionali|informac(?:ion|ao) nutricional",

@@ -1,7 +1,8 @@
 import type { Draft } from "../../recipe/draft"
 import { stripStepNumber } from "../cleanLines"
 import { parseHtml } from "../html/parseHtml"
-import { classifyLine } from "../text/classifyLine"
+import type { SectionKind } from "../text/sectionLabels"
+import { isAside } from "../text/surroundings"
 import { containsText } from "./compareText"
 import { countItems } from "./countItems"
 import { type PageLine, isDetail, isTitle, listPageLines } from "./pageLines"
@@ -13,6 +14,7 @@ const MAX_OCCURRENCE_COUNT = 6
 const MAX_BLOCK_LENGTH = 1500
 const BLOCK_TAG_PATTERN = /<\/?(?:li|p|div)\b/g
 const EXCERPT_LENGTH = 3000
+const MAX_IMAGE_MARKUP_LENGTH = 12_000
 const MIN_ITEM_COVERAGE = 0.6
 
 /** The index of the start tag of the list item, or else the paragraph, that is open at `index`. */
@@ -24,6 +26,14 @@ function findBlockStart(html: string, index: number): number | undefined {
   return startTag && minIndex + startTag.index
 }
 
+/** Leaves out images, as the list of sources of a step's photo can fill an excerpt. */
+function sliceExcerpt(html: string, startIndex: number): string {
+  return html
+    .slice(startIndex, startIndex + EXCERPT_LENGTH + MAX_IMAGE_MARKUP_LENGTH)
+    .replace(/<(?:img|source)\s[^<>]*>/g, "")
+    .slice(0, EXCERPT_LENGTH)
+}
+
 /** The markup from each block that displays `text` to a little after it. */
 function listExcerpts(html: string, text: string): string[] {
   const excerpts: string[] = []
@@ -31,7 +41,7 @@ function listExcerpts(html: string, text: string): string[] {
   for (let count = 0; index >= 0 && count < MAX_OCCURRENCE_COUNT; count++) {
     const isInScript = html.startsWith("<script", html.lastIndexOf("<", index))
     const startIndex = isInScript ? undefined : findBlockStart(html, index)
-    if (startIndex !== undefined) excerpts.push(html.slice(startIndex, index + EXCERPT_LENGTH))
+    if (startIndex !== undefined) excerpts.push(sliceExcerpt(html, startIndex))
     index = html.indexOf(text, index + text.length)
   }
   return excerpts
@@ -51,7 +61,7 @@ function hasSimilarNextBlock(lines: PageLine[]): boolean {
   const { tagName, attributes } = lines[0].block
   const isSimilar =
     nextLine.block.tagName === tagName && nextLine.block.attributes.class === attributes.class
-  return isSimilar && !["aside", "conversation"].includes(classifyLine(nextLine.text))
+  return isSimilar && !isAside(nextLine.text)
 }
 
 /** The words that were searched for may also occur in another step, or in the post's story. */
@@ -83,16 +93,22 @@ function countAmountRows(cardLines: PageLine[]): number {
   return Math.max(0, ...countItems([...signaturesByText.values()]).values())
 }
 
-/** A cheap test of whether the page may display lines that its structured data omits. */
-export function showsFurtherLines(
+/**
+ * Finds the section, if any, in which the page may display lines that its structured data omits.
+ * Only short excerpts of `html` are parsed.
+ */
+export function findLongerSection(
   html: string,
   { ingredients, steps }: Draft,
   cardLines: PageLine[],
-): boolean {
+): SectionKind | undefined {
   const showsNextStep = showsNextItem(html, steps.at(-1))
-  if (showsNextStep) return true
+  if (showsNextStep) return "steps"
   const rowCount = countAmountRows(cardLines)
-  if (rowCount > 0) return rowCount > new Set(ingredients.filter(hasNumber)).size
   // Markup may divide the last ingredient. Where the last step is absent too, a script renders both.
-  return showsNextItem(html, ingredients.at(-1)) ?? showsNextStep !== undefined
+  const showsMoreIngredients =
+    rowCount > 0
+      ? rowCount > new Set(ingredients.filter(hasNumber)).size
+      : (showsNextItem(html, ingredients.at(-1)) ?? showsNextStep !== undefined)
+  return showsMoreIngredients ? "ingredients" : undefined
 }

@@ -5,3 +5,8 @@ export interface DevServerOrigins {
   relayOrigin: string
   driveOrigin: string
 }
+
+/** The dev app answers under both names of the loopback address. */
+export function isAppOrigin(origin: string, appOrigin: string): boolean {
+  return origin === appOrigin || origin === appOrigin.replace("//localhost:", "//127.0.0.1:")
+}

@@ -6,6 +6,7 @@ import type { IncomingMessage, ServerResponse } from "node:http"
 import { executeDriveRequest } from "./driveApi"
 import { AUTHORIZATION_PATH } from "./testClient"
 import { TEST_ACCOUNT_EMAILS, type TestLogin, createTestLogin } from "./testLogin"
+import { isAppOrigin } from "../serverOrigins"
 
 type HttpFailureKind = Exclude<DriveFailure["kind"], "offline" | "timeout">
 
@@ -68,7 +69,7 @@ export async function startDriveServer(appOrigin: string): Promise<DriveServer> 
       return login.handleAuthorization(url.searchParams, response)
     }
     const { origin = appOrigin } = request.headers
-    if (origin !== appOrigin && !/^(chrome|moz)-extension:\/\//.test(origin)) {
+    if (!isAppOrigin(origin, appOrigin) && !/^(chrome|moz)-extension:\/\//.test(origin)) {
       return void response.writeHead(403).end()
     }
     response.setHeader("Access-Control-Allow-Origin", origin)

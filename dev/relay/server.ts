@@ -6,6 +6,7 @@ import type { FetchFunction } from "@/services/links/fetchWithinLimits"
 import { isLinkRequest, serializeLinkReply } from "@/services/links/linkMessages"
 import type { IncomingMessage, ServerResponse } from "node:http"
 import { text as readStreamText } from "node:stream/consumers"
+import { isAppOrigin } from "../serverOrigins"
 
 const fetchLoopbackOnly: FetchFunction = (url, init) =>
   new URL(url).hostname === "127.0.0.1"
@@ -37,8 +38,9 @@ export function startRelayServer(
 ): Promise<LoopbackServer> {
   const links = createDirectLinkFetcher(fetchUpstream)
   return startLoopbackServer((request, response) => {
-    if (request.headers.origin !== appOrigin) return void response.writeHead(403).end()
-    response.setHeader("Access-Control-Allow-Origin", appOrigin)
+    const { origin = "" } = request.headers
+    if (!isAppOrigin(origin, appOrigin)) return void response.writeHead(403).end()
+    response.setHeader("Access-Control-Allow-Origin", origin)
     relayRequest(links, request, response).catch(() => response.destroy())
   })
 }

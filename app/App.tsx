@@ -23,13 +23,10 @@ export function App({ services, onReady }: AppProps): ReactElement | null {
 
   useEffect(() => {
     if (state.kind !== "loading") return void onReady?.()
-    loadApp(services).then(
-      (context) => setState({ kind: "ready", context }),
-      (error: unknown) => {
-        console.error(error)
-        setState({ kind: "failed" })
-      },
-    )
+    loadApp(services, (context) => setState({ kind: "ready", context })).catch((error: unknown) => {
+      console.error(error)
+      setState({ kind: "failed" })
+    })
   }, [onReady, services, state.kind])
 
   if (state.kind === "failed") {

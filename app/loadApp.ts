@@ -11,11 +11,19 @@ import { createSettingsStore } from "@/stores/settingsStore"
 import { createTimerStore } from "@/stores/timerStore"
 import { loadFonts } from "@/theme/fonts"
 
-/** Loads what the first screen needs. Rejects where storage cannot be read. */
-export async function loadApp(services: Services): Promise<AppContext> {
+/**
+ * Calls `onDisplayable` as soon as the first screen has its data, which in a large library is
+ * before every recipe has loaded. Rejects where storage cannot be read.
+ */
+export async function loadApp(
+  services: Services,
+  onDisplayable: (context: AppContext) => void,
+): Promise<void> {
   const context = createAppContext(services)
-  const [{ invalidCount, newerFormatCount }] = await Promise.all([
-    context.getStore(createLibraryStore).getState().load(),
+  const getLibrary = context.getStore(createLibraryStore).getState
+  const [categoryCounts] = await Promise.all([
+    getLibrary().loadCategories(),
+    getLibrary().loadFirstRecipes(),
     context.getStore(createSettingsStore).getState().load(),
     context.getStore(createEditorSessionStore).getState().load(),
     context.getStore(createCookingProgressStore).getState().load(),
@@ -24,9 +32,16 @@ export async function loadApp(services: Services): Promise<AppContext> {
     loadFonts().catch(console.error),
   ])
 
+  const hasFirstRecipes = getLibrary().recipes.length > 0
+  if (hasFirstRecipes) onDisplayable(context)
+  const recipeCounts = await getLibrary().loadAllRecipes()
+  if (!hasFirstRecipes) onDisplayable(context)
+
   const { showError } = context.getStore(createNoticeStore).getState()
-  if (invalidCount > 0) showError(t("common.failure.invalidRecords", { count: invalidCount }))
-  if (newerFormatCount > 0) showError(t("common.failure.newerRecords"))
-  void attemptWrite(() => deleteExpiredTrash(services))
-  return context
+  const count = recipeCounts.invalidCount + categoryCounts.invalidCount
+  if (count > 0) showError(t("common.failure.invalidRecords", { count }))
+  if (recipeCounts.newerFormatCount + categoryCounts.newerFormatCount > 0) {
+    showError(t("common.failure.newerRecords"))
+  }
+  await attemptWrite(() => deleteExpiredTrash(services))
 }

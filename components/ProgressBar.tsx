@@ -12,7 +12,8 @@ interface ProgressBarProps {
 
 export function ProgressBar({ label, progress }: ProgressBarProps): ReactElement {
   const { colors } = useTheme()
-  const prefersReducedMotion = useReducedMotion()
+  // Easing between values would draw every frame, at the expense of the task that is running.
+  const isAnimated = !useReducedMotion() && progress === undefined
   return (
     <View
       accessible
@@ -24,8 +25,8 @@ export function ProgressBar({ label, progress }: ProgressBarProps): ReactElement
     >
       <Bar
         progress={progress}
-        indeterminate={progress === undefined && !prefersReducedMotion}
-        animated={!prefersReducedMotion}
+        indeterminate={isAnimated}
+        animated={isAnimated}
         width={null}
         height={14}
         borderRadius={8}

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native"
 import { useState } from "react"
 
-/** Holds `value` while the screen is covered, so that a hidden list does no work for each save. */
+/** Holds the last `value` from before the screen was covered, until it is focused again. */
 export function useFocusedValue<Value>(value: Value): Value {
   const isFocused = useIsFocused()
   const [focusedValue, setFocusedValue] = useState(value)

@@ -1,6 +1,11 @@
 import type { RecordOf, RecordType } from "@/kitchen/records/parseRecord"
 import type { RecordChange, RecordRepository } from "@/services/records/recordRepository"
 
+export interface UnreadableCounts {
+  invalidCount: number
+  newerFormatCount: number
+}
+
 /**
  * Loads every record of `type`, then follows its changes. `onChange` receives a new map each time.
  * A record for which `getItem` returns undefined is left out.
@@ -10,7 +15,7 @@ export async function watchRecords<Type extends RecordType, Item>(
   type: Type,
   getItem: (record: RecordOf<Type>) => Item | undefined,
   onChange: (itemsById: ReadonlyMap<string, Item>) => void,
-): Promise<{ invalidCount: number; newerFormatCount: number }> {
+): Promise<UnreadableCounts> {
   let itemsById: Map<string, Item> | undefined
   const changesDuringLoad: RecordChange<Type>[][] = []
 

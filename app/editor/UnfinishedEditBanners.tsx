@@ -1,8 +1,7 @@
 import { Banner } from "@/components/Banner"
 import { Button } from "@/components/Button"
-import { useAppStore } from "@/hooks/useAppContext"
 import { useAppNavigation } from "@/hooks/useAppNavigation"
-import { useFocusedValue } from "@/hooks/useFocusedValue"
+import { useStoreWhileFocused } from "@/hooks/useStoreWhileFocused"
 import { t } from "@/i18n"
 import { createEditorSessionStore } from "@/stores/editorSessionStore"
 import type { ReactElement } from "react"
@@ -10,7 +9,7 @@ import type { ReactElement } from "react"
 /** Offers each edit that was open when the app was last closed. */
 export function UnfinishedEditBanners(): ReactElement[] {
   const navigation = useAppNavigation()
-  const sessions = useFocusedValue(useAppStore(createEditorSessionStore, (state) => state.sessions))
+  const { sessions } = useStoreWhileFocused(createEditorSessionStore)
   return sessions.map(({ id, draft }) => (
     <Banner
       key={id}

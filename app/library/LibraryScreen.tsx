@@ -31,7 +31,7 @@ export function LibraryScreen(): ReactElement {
         items={view.recipes}
         getKey={getRecipeKey}
         renderCard={renderRecipeCard}
-        emptyView={<LibraryEmptyView view={view} />}
+        emptyView={view.isComplete ? <LibraryEmptyView view={view} /> : undefined}
         header={
           <Column gap="sm">
             <ScreenTitle title={t("navigation.Recipes")} />

@@ -1,20 +1,23 @@
-import { useCategories, useRecipes } from "@/hooks/useLibrary"
+import { useServices } from "@/hooks/useAppContext"
+import { useCategories, useIsLibraryComplete, useRecipes } from "@/hooks/useLibrary"
 import { useSetting } from "@/hooks/useSettings"
 import { type Category, isInCategory } from "@/kitchen/recipe/category"
 import { type SearchResult, searchRecipes } from "@/kitchen/search/searchRecipes"
 import { sortRecipes } from "@/kitchen/search/sortRecipes"
+import { storeFirstRecipeIds } from "@/services/records/firstRecipes"
 import {
   type NavigationProp,
   type RouteProp,
   useNavigation,
   useRoute,
 } from "@react-navigation/native"
-import { useMemo, useState } from "react"
+import { useEffect, useMemo, useState } from "react"
 import type { TabParams } from "../navigation/tabs"
 
 export const FAVORITES_FILTER = "favorites"
 
 export interface LibraryView extends SearchResult {
+  isComplete: boolean
   isLibraryEmpty: boolean
   hasFavorites: boolean
   query: string
@@ -38,6 +41,12 @@ export function useLibraryView(): LibraryView {
   const showsFavorites = hasFavorites && requestedFilter === FAVORITES_FILTER
 
   const sortedRecipes = useMemo(() => sortRecipes(allRecipes, sortOrder), [allRecipes, sortOrder])
+  const { storage } = useServices()
+  const isComplete = useIsLibraryComplete()
+  useEffect(() => {
+    if (isComplete && navigation.isFocused()) void storeFirstRecipeIds(storage, sortedRecipes)
+  }, [isComplete, navigation, sortedRecipes, storage])
+
   const result = useMemo(() => {
     const filteredRecipes = sortedRecipes.filter((recipe) =>
       category ? isInCategory(recipe.categoryIds, category) : !showsFavorites || recipe.isFavorite,
@@ -47,6 +56,7 @@ export function useLibraryView(): LibraryView {
 
   return {
     ...result,
+    isComplete,
     isLibraryEmpty: allRecipes.length === 0,
     hasFavorites,
     query,

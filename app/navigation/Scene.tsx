@@ -1,6 +1,9 @@
-import { useIsFocused } from "@react-navigation/native"
+import { useIsLibraryComplete } from "@/hooks/useLibrary"
+import { useIsFocused, useRoute } from "@react-navigation/native"
 import type { ReactElement, ReactNode } from "react"
 import { Platform, View, type ViewStyle } from "react-native"
+
+const FIRST_SCREEN_ROUTES = ["Home", "Recipes"]
 
 /**
  * In a browser a covered screen stays in the document. `visibility` takes it out of the Tab order
@@ -8,7 +11,9 @@ import { Platform, View, type ViewStyle } from "react-native"
  */
 export function Scene({ children }: { children: ReactNode }): ReactElement {
   const isHidden = !useIsFocused() && Platform.OS === "web"
-  return <View style={isHidden ? $hidden : $scene}>{children}</View>
+  const { name } = useRoute()
+  const hasItsData = useIsLibraryComplete() || FIRST_SCREEN_ROUTES.includes(name)
+  return <View style={isHidden ? $hidden : $scene}>{hasItsData && children}</View>
 }
 
 const $scene: ViewStyle = { flex: 1 }

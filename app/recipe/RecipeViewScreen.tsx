@@ -9,7 +9,7 @@ import type { RouteProps } from "@/hooks/useAppNavigation"
 import { useLayout } from "@/hooks/useLayout"
 import { useRecipe } from "@/hooks/useLibrary"
 import { t } from "@/i18n"
-import type { ReactElement } from "react"
+import { type ReactElement, useDeferredValue } from "react"
 import type { ViewStyle } from "react-native"
 import { NutritionPanel } from "../nutrition/NutritionPanel"
 import { ScannedPagesPanel } from "../scan/ScannedPagesPanel"
@@ -25,6 +25,8 @@ import { FavoriteToggle } from "./FavoriteToggle"
 export function RecipeViewScreen({ route, navigation }: RouteProps<"Recipe">): ReactElement {
   const recipe = useRecipe(route.params.id)
   const { isWide } = useLayout()
+  // The foot of the recipe is out of view when it opens, so it is rendered a moment later.
+  const showsFoot = useDeferredValue(true, false)
   if (!recipe) return <MissingRecipeScreen />
 
   const hasIngredients = recipe.ingredients.length > 0
@@ -44,7 +46,7 @@ export function RecipeViewScreen({ route, navigation }: RouteProps<"Recipe">): R
       <AddToShoppingListButton recipe={recipe} />
     </Panel>
   )
-  const nutritionPanel = hasIngredients && <NutritionPanel recipe={recipe} />
+  const nutritionPanel = showsFoot && hasIngredients && <NutritionPanel recipe={recipe} />
   const methodPanels = (
     <>
       {recipe.steps.length > 0 && <StepsPanel recipe={recipe} />}
@@ -89,7 +91,7 @@ export function RecipeViewScreen({ route, navigation }: RouteProps<"Recipe">): R
           {nutritionPanel}
         </>
       )}
-      <ManagementActions recipe={recipe} />
+      {showsFoot && <ManagementActions recipe={recipe} />}
     </Screen>
   )
 }

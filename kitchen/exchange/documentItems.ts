@@ -13,10 +13,13 @@ import {
 } from "./parsedRecipe"
 import { readDocument } from "./readDocument"
 
+/** In base64 characters. It holds the thumbnails of about a thousand recipes. */
+const MAX_RETAINED_IMAGE_LENGTH = 64_000_000
+
 /** Resolves to undefined where the image's data is corrupt. */
 export type ImageReader = () => Promise<Uint8Array | undefined>
 
-/** A recipe that was found in a file. It holds no image data. */
+/** A recipe that was found in a file. */
 export interface ImportItem {
   draft: Draft
   sourceType: SourceType
@@ -52,21 +55,30 @@ function getSourceType({ isShared, draft }: ParsedRecipe): SourceType {
   return draft.sourceUrl ? "web" : "manual"
 }
 
+function decodeImage(base64: string): Uint8Array {
+  return new Uint8Array(decodeBase64(base64.replace(/[\s=]/g, "")))
+}
+
+function createRetainedImageReader(base64: string): ImageReader {
+  const bytes = decodeImage(base64)
+  return async () => bytes
+}
+
 /** The main image, which may be absent, and then the image of each page. */
 function listImageLocations({ image, pages = [] }: ParsedRecipe): (ImageLocation | undefined)[] {
   return [image, ...pages.map((page) => page.image)]
 }
 
 /**
- * Returns a function that lists the recipes of one document. Embedded images are discarded, and the
- * document is parsed again when one is read. The latest such document stays cached, so reading
- * images in order parses each document once more.
+ * Returns a function that lists the recipes of one document. Past `maxRetainedLength`,
+ * embedded images are discarded, and the document is parsed again when one is read. The latest such
+ * document stays cached, so reading images in order parses each document once more.
  */
-export function createDocumentReader(): (
-  entry: DocumentEntry,
-  findEntry: EntryFinder,
-) => Promise<DocumentItems> {
+export function createDocumentReader(
+  maxRetainedLength = MAX_RETAINED_IMAGE_LENGTH,
+): (entry: DocumentEntry, findEntry: EntryFinder) => Promise<DocumentItems> {
   let cached: { entry: DocumentEntry; content: DocumentContent } | undefined
+  let imageLength = 0
 
   // Declared outside `createItem`, so that the closure cannot retain the parsed recipe.
   function createEmbeddedImageReader(
@@ -80,7 +92,7 @@ export function createDocumentReader(): (
       const recipe = content.recipes.at(recipeIndex)
       const location = recipe && listImageLocations(recipe)[imageIndex]
       if (!location || !("base64" in location)) return undefined
-      return new Uint8Array(decodeBase64(location.base64.replace(/[\s=]/g, "")))
+      return decodeImage(location.base64)
     }
   }
 
@@ -89,7 +101,12 @@ export function createDocumentReader(): (
       let missingImageCount = 0
       const [readImage, ...pageReaders] = listImageLocations(recipe).map((location, imageIndex) => {
         if (!location) return undefined
-        if ("base64" in location) return createEmbeddedImageReader(entry, recipeIndex, imageIndex)
+        if ("base64" in location) {
+          imageLength += location.base64.length
+          return imageLength <= maxRetainedLength
+            ? createRetainedImageReader(location.base64)
+            : createEmbeddedImageReader(entry, recipeIndex, imageIndex)
+        }
         const imageEntry = findEntry(location.path)
         if (!imageEntry && !location.isOptional) missingImageCount += 1
         return imageEntry?.readBytes

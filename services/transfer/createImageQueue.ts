@@ -15,31 +15,30 @@ export interface ImageQueue {
 /** Storing a small image is mostly waiting for the platform's codec and disk, so several overlap. */
 export function createImageQueue(images: ImageStore): ImageQueue {
   const results = new Map<ImageReader, ImageImportResult>()
-  let pendingWrites: Promise<unknown>[] = []
+  const pendingWrites = new Set<Promise<unknown>>()
   let pendingSize = 0
 
-  async function flushImages(): Promise<typeof results> {
-    const writes = pendingWrites
-    pendingWrites = []
-    pendingSize = 0
-    await Promise.all(writes)
-    return results
-  }
-
   return {
-    flushImages,
+    async flushImages() {
+      await Promise.all(pendingWrites)
+      return results
+    },
     async addImage(readImage) {
       const bytes = await readImage()
       if (!bytes) {
         results.set(readImage, { kind: "unreadable-image" })
         return
       }
-      pendingWrites.push(
-        images.importImage({ bytes }).then((result) => results.set(readImage, result)),
-      )
+      const write = images.importImage({ bytes }).then((result) => {
+        results.set(readImage, result)
+        pendingWrites.delete(write)
+        pendingSize -= bytes.length
+      })
+      pendingWrites.add(write)
       pendingSize += bytes.length
-      if (pendingWrites.length >= MAX_PENDING_COUNT || pendingSize >= MAX_PENDING_SIZE)
-        await flushImages()
+      while (pendingWrites.size >= MAX_PENDING_COUNT || pendingSize >= MAX_PENDING_SIZE) {
+        await Promise.race(pendingWrites)
+      }
     },
   }
 }

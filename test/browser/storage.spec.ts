@@ -73,3 +73,24 @@ test("a tab closed during a save leaves the old or the new recipe whole", async 
   await expect(getScreenTitle(reopened)).toHaveText(/^(Lemon|Lime) Loaf$/)
   await expect(reopened.getByRole("checkbox", { name: /^\d/ })).toHaveCount(3)
 })
+
+test.describe("a library large enough to load in two stages", () => {
+  test.beforeEach(async ({ page }) => {
+    const recipes = Array.from({ length: 250 }, (_, index) =>
+      createRecipeFields({ title: `Loaf ${index + 1}` }),
+    )
+    await openApp(page, { recipes })
+    await getRecipeCard(page, "Loaf 1").click()
+  })
+
+  test("is searched whole after a restart", async ({ page }) => {
+    await openApp(page)
+    await page.getByRole("searchbox").fill("loaf 250")
+    await expect(getButton(page, /^Loaf/)).toHaveText(["Loaf 250"])
+  })
+
+  test("opens a late recipe in the Editor as an edit, not as a new recipe", async ({ page }) => {
+    await openApp(page, { route: "edit/recipe-250" })
+    await expect(getField(page, "Title")).toHaveValue("Loaf 250")
+  })
+})

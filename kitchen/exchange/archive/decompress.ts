@@ -8,6 +8,7 @@ import { type EntryHeader, findDataOffset } from "./zipDirectory"
 const STORED_METHOD = 0
 /** DEFLATE expands data at most 1,032 times, so this bounds the output of one chunk to 34 MB. */
 const CHUNK_SIZE = 32 * 1024
+const PREFIX_CHUNK_SIZE = 1024
 
 type Decompressor = (chunk: Uint8Array, isFinal: boolean) => Uint8Array[] | undefined
 
@@ -46,8 +47,9 @@ export async function streamEntry(
   const checksum = new ZipPassThrough(header.name)
   checksum.ondata = () => {}
 
-  for (let start = dataOffset; start < dataEnd; start += CHUNK_SIZE) {
-    const end = Math.min(dataEnd, start + CHUNK_SIZE)
+  const chunkSize = prefixSize < PREFIX_CHUNK_SIZE ? PREFIX_CHUNK_SIZE : CHUNK_SIZE
+  for (let start = dataOffset; start < dataEnd; start += chunkSize) {
+    const end = Math.min(dataEnd, start + chunkSize)
     const outputs = decompress(await source.readRange(start, end), end === dataEnd)
     if (!outputs) return false
     for (const output of outputs) {

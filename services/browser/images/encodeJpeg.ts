@@ -17,7 +17,7 @@ export async function encodeJpeg(
   const [width, height] =
     rotation % 180 === 0 ? [scaled.width, scaled.height] : [scaled.height, scaled.width]
   const canvas = new OffscreenCanvas(width, height)
-  const context = canvas.getContext("2d")
+  const context = canvas.getContext("2d", { alpha: false, willReadFrequently: true })
   if (!context) throw new Error(`No 2D context for a ${width}x${height} canvas`)
 
   context.fillStyle = "white"
@@ -28,5 +28,7 @@ export async function encodeJpeg(
   context.drawImage(bitmap, -scaled.width / 2, -scaled.height / 2, scaled.width, scaled.height)
   bitmap.close()
   const blob = await canvas.convertToBlob({ type: "image/jpeg", quality: JPEG_QUALITY })
+  // Frees the pixels now. In a worker, garbage collection comes only after many images.
+  canvas.width = 0
   return { blob, width, height }
 }

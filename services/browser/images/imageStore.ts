@@ -20,12 +20,8 @@ export interface BrowserImageStore extends ImageStore {
   readBlob(imageRef: string, size: ImageSize): Promise<Blob | undefined>
 }
 
-function createBlob(bytes: Uint8Array, type?: string): Blob {
-  return new Blob([bytes as Uint8Array<ArrayBuffer>], { type })
-}
-
-async function readInput(input: ImageInput): Promise<Blob> {
-  return "bytes" in input ? createBlob(input.bytes) : (await fetch(input.uri)).blob()
+async function readInput(input: ImageInput): Promise<Blob | Uint8Array> {
+  return "bytes" in input ? input.bytes : (await fetch(input.uri)).blob()
 }
 
 export function createBrowserImageStore(): BrowserImageStore {
@@ -71,7 +67,10 @@ export function createBrowserImageStore(): BrowserImageStore {
     readBlob,
     importImage: (input, rotation) => storeImage(input, rotation).catch(classifyWriteError),
     async writeImageBytes(imageRef, bytes) {
-      await writeBlob(imageRef, createBlob(bytes, "image/jpeg"))
+      await writeBlob(
+        imageRef,
+        new Blob([bytes as Uint8Array<ArrayBuffer>], { type: "image/jpeg" }),
+      )
       writes.emit(imageRef)
       channel.postMessage(imageRef)
     },

@@ -1,5 +1,6 @@
 import { encodeJpeg } from "./encodeJpeg"
+import type { JpegRequest } from "./encodeJpegInWorker"
 
-self.onmessage = async ({ data }: MessageEvent<Parameters<typeof encodeJpeg>>) => {
-  self.postMessage(await encodeJpeg(...data).catch(() => null))
+self.onmessage = async ({ data: [source, ...options] }: MessageEvent<JpegRequest>) => {
+  self.postMessage(await encodeJpeg(new Blob([source as BlobPart]), ...options).catch(() => null))
 }

@@ -24,7 +24,9 @@ async function startDevelopment(): Promise<void> {
   const originsPath = path.join(DEV_PUBLIC_DIRECTORY, SERVER_ORIGINS_FILE)
   await writeFile(originsPath, JSON.stringify(servers.origins))
   await prepareExtension(appOrigin, servers.origins.driveOrigin)
-  await runExpo(["start", "dev", "--web", "--port", port]).finally(servers.close)
+  // Metro cannot serve a lazy chunk from outside its project root, and the app is outside `dev/`.
+  const environment = { EXPO_NO_METRO_LAZY: "1" }
+  await runExpo(["start", "dev", "--web", "--port", port], environment).finally(servers.close)
 }
 
 void startDevelopment()

@@ -1,3 +1,4 @@
+import { useLayout } from "@/hooks/useLayout"
 import { t } from "@/i18n"
 import type { ReactElement } from "react"
 import { ActionRow } from "./ActionRow"
@@ -10,7 +11,7 @@ import type { ChoiceSheetProps } from "./choiceSheetProps"
 export function ChoiceSheet({ title, choices, onClose }: ChoiceSheetProps): ReactElement {
   return (
     <Dialog title={title} onClose={onClose}>
-      <Column gap="xxs">
+      <Column gap={useLayout().isCompact ? "lg" : "xxs"}>
         {choices.map(({ label, icon, onSelect }, index) => (
           <ActionRow
             key={index}

@@ -19,7 +19,7 @@ export function usePantryView(): PantryView {
   const items = useAppStore(createPantryStore, (state) => state.items)
   const index = useMemo(() => foodLogic?.buildPantryIndex(recipes), [foodLogic, recipes])
   const ingredients = useMemo(
-    () => (index && foodLogic?.listBoxIngredients(index)) ?? [],
+    () => (index && foodLogic?.listLibraryIngredients(index)) ?? [],
     [foodLogic, index],
   )
   const matches = useMemo(

@@ -47,13 +47,13 @@ function PrintButton(props: { label: string; pageDocument: PageDocument }): Reac
 
 export function PrintPreview(props: PrintPreviewProps): ReactElement {
   const { submitLabel, buildDocument, extraControl } = props
-  const [includesPictures, setIncludesPictures] = useState(false)
+  const [includesPhotos, setIncludesPhotos] = useState(false)
   const [isLargePrint, setIsLargePrint] = useState(false)
   const system = useSetting("measurementSystem")
   const getGramsPerCup = useFoodLogic()?.getGramsPerCup
   const pageDocument = buildDocument({
-    includesPhoto: includesPictures,
-    includesScans: (recipe) => includesPictures || isImageOnly(recipe),
+    includesPhoto: includesPhotos,
+    includesScans: (recipe) => includesPhotos || isImageOnly(recipe),
     includesNotes: true,
     conversion: getGramsPerCup && system !== "original" ? { system, getGramsPerCup } : undefined,
   })
@@ -70,8 +70,8 @@ export function PrintPreview(props: PrintPreviewProps): ReactElement {
         )}
         <SwitchRow
           label={t("sharing.print.pictures")}
-          value={includesPictures}
-          onChange={setIncludesPictures}
+          value={includesPhotos}
+          onChange={setIncludesPhotos}
         />
         <Separator />
         <SwitchRow

@@ -46,7 +46,7 @@ export const editor = {
     confirm: "This line is right",
   },
   errors: {
-    summary: "Not saved yet. Please see the message above.",
+    summary: "Not saved. See above.",
     titleRequired: "Give the recipe a title.",
     titleTooLong: "A title can have up to {{max}} characters.",
     servings: "Type a whole number from {{min}} to {{max}}, or leave it empty.",

@@ -133,8 +133,8 @@ export const scan = {
       message: "Something went wrong while reading it. Your picture is safe.",
     },
     faintWriting: "If the writing is just faint, you can keep it anyway.",
-    keepAsPicture: "Keep as a picture",
-    pictureRequest: {
+    saveAsImage: "Keep as a picture",
+    imageOnlyRequest: {
       title: "Keep only the picture?",
       message: "The recipe is saved with its title and picture, without the words that were read.",
       confirmLabel: "Keep only the picture",

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest"
 import { createRecipe } from "@/test/builders/recipe"
 import { buildPantryIndex } from "./pantryIndex"
-import { listBoxIngredients, suggestIngredients } from "./suggestIngredients"
+import { listLibraryIngredients, suggestIngredients } from "./suggestIngredients"
 
 const index = buildPantryIndex([
   createRecipe({ ingredients: ["Base:", "1 cup brown sugar", "1 cup plain flour", "1 tsp salt"] }),
@@ -16,5 +16,7 @@ test.each([
   ["regardless of accents and case", "CREME", [], 5, ["crème fraîche"]],
   ["nothing that the pantry covers", "", ["sugar", "flour"], 5, ["crème fraîche"]],
 ])("suggests %s", (_, query, pantryItems, limit, expected) => {
-  expect(suggestIngredients(listBoxIngredients(index), query, pantryItems, limit)).toEqual(expected)
+  expect(suggestIngredients(listLibraryIngredients(index), query, pantryItems, limit)).toEqual(
+    expected,
+  )
 })

@@ -5,7 +5,7 @@ import type { IndexedName, PantryIndex } from "./pantryIndex"
 const MAX_NAME_LENGTH = 30
 
 /** One name for each food of the box, in its shortest wording, the most used first. */
-export function listBoxIngredients(index: PantryIndex): IndexedName[] {
+export function listLibraryIngredients(index: PantryIndex): IndexedName[] {
   const usagesByFood = new Map<string, { name: IndexedName; lineCount: number }>()
   for (const name of index.names) {
     if (name.mentions.length !== 1 || name.text.length > MAX_NAME_LENGTH) continue
@@ -24,14 +24,14 @@ export function listBoxIngredients(index: PantryIndex): IndexedName[] {
 
 /** Up to `limit` names with a word that starts with `query`, which `pantryItems` do not cover. */
 export function suggestIngredients(
-  boxIngredients: readonly IndexedName[],
+  libraryIngredients: readonly IndexedName[],
   query: string,
   pantryItems: readonly string[],
   limit: number,
 ): string[] {
   const wordPrefix = ` ${foldText(query.trim())}`
   const isAvailable = createPantryMatcher(pantryItems)
-  return boxIngredients
+  return libraryIngredients
     .filter((name) => ` ${foldText(name.text)}`.includes(wordPrefix) && !isAvailable(name))
     .slice(0, limit)
     .map((name) => name.text.toLowerCase())

@@ -220,14 +220,14 @@ test("Metric shows its amounts and temperatures beside the original", async ({ p
 
 testAccessibility("Cook Mode", async ({ page, settings, checkState }) => {
   const pages = [{ id: "page-1", imageRef: `${"0".repeat(32)}.jpg`, ocrText: "" }]
-  const pictureRecipe = createRecipeFields(
+  const imageOnlyRecipe = createRecipeFields(
     { title: "Scones", ingredients: [], steps: [] },
     { pages },
   )
   await stubVoices(page, [LOCAL_VOICE])
   await page.clock.install()
   await openApp(page, {
-    recipes: [...recipes, pictureRecipe],
+    recipes: [...recipes, imageOnlyRecipe],
     settings: { ...settings, measurementSystem: "metric" },
     route: "cook/recipe-1",
   })

@@ -14,7 +14,13 @@ import {
   typeRecipe,
 } from "./support/actions"
 import { expect, test } from "./support/fixtures"
-import { getSyncSwitch, syncNow, turnOnSync } from "./support/syncActions"
+import {
+  chooseAccount,
+  getSyncSwitch,
+  openLoginPopup,
+  syncNow,
+  turnOnSync,
+} from "./support/syncActions"
 
 const STEW = createRecipeFields({ title: "Stew" })
 
@@ -152,4 +158,25 @@ test("turning sync off applies to every tab and keeps the recipes", async ({
   await openTab(page, "All Recipes")
   await expect(getRecipeCard(page, "Stew")).toBeVisible()
   expect(listDriveTitles(site)).toEqual(["Stew"])
+})
+
+test("a tab closed during a sync leaves one file for each recipe after the next", async ({
+  page,
+  context,
+  site,
+}) => {
+  const titles = Array.from({ length: 40 }, (_, index) => `Stew ${index + 10}`)
+  await openApp(page, {
+    recipes: titles.map((title) => createRecipeFields({ title })),
+    route: "settings",
+  })
+  const firstUpload = page.waitForResponse(/uploadType=multipart/)
+  await chooseAccount(await openLoginPopup(page))
+  await firstUpload
+  await page.close()
+
+  const reopened = await context.newPage()
+  await openApp(reopened)
+  await syncNow(reopened)
+  await expect.poll(() => listDriveTitles(site).sort()).toEqual(titles)
 })

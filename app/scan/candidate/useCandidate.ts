@@ -33,7 +33,7 @@ export interface CandidateControls {
   /** Resolves to whether the recipe was saved. */
   saveRecipe(): Promise<boolean>
   /** Saves only the title and the pages. */
-  savePicture(): Promise<boolean>
+  saveImage(): Promise<boolean>
   openInEditor(): void
   skipRecipe(): Promise<unknown>
   appendToSavedRecipe(recipeId: string): Promise<void>
@@ -91,9 +91,9 @@ export function useCandidate(mode: ScanMode, candidate: ScanCandidate): Candidat
       setUnstoredDraft((latest) => (latest === changedDraft ? undefined : latest))
     },
     saveRecipe: async () => validateTitle() && addToLibrary(draft),
-    async savePicture() {
+    async saveImage() {
       if (!validateTitle()) return false
-      const request = t("scan.candidate.pictureRequest", { returnObjects: true })
+      const request = t("scan.candidate.imageOnlyRequest", { returnObjects: true })
       if (hasRecipeText(draft) && !(await requestConfirmation(request))) return false
       return addToLibrary({ title: draft.title, ingredients: [], steps: [] })
     },

@@ -17,9 +17,9 @@ export function CameraPreview({ ref, onStatusChange }: CameraPreviewProps): Reac
   }, [onStatusChange])
 
   useImperativeHandle(ref, () => ({
-    async takePicture() {
+    async capturePhoto() {
       const picture = await cameraRef.current?.takePictureAsync()
-      if (!picture) throw new Error("takePicture was called while CameraView is not mounted")
+      if (!picture) throw new Error("capturePhoto was called while CameraView is not mounted")
       return { uri: picture.uri, release: () => new File(picture.uri).delete() }
     },
   }))

@@ -41,8 +41,8 @@ export function CameraPreview({ ref, onStatusChange }: CameraPreviewProps): Reac
   }, [onStatusChange])
 
   useImperativeHandle(ref, () => ({
-    async takePicture() {
-      if (!videoRef.current) throw new Error("takePicture was called while video is not mounted")
+    async capturePhoto() {
+      if (!videoRef.current) throw new Error("capturePhoto was called while video is not mounted")
       const uri = URL.createObjectURL(await captureFrame(videoRef.current))
       return { uri, release: () => URL.revokeObjectURL(uri) }
     },

@@ -39,7 +39,7 @@ export function CameraScreen(props: CameraScreenProps): ReactElement {
   if (!isFocused && status === "ready") setStatus("starting")
 
   const [capturePage, isCapturing] = useAsyncAction(async (placement: PagePlacement) => {
-    const picture = await cameraRef.current?.takePicture()
+    const picture = await cameraRef.current?.capturePhoto()
     if (picture) await onCapture(picture, placement).finally(picture.release)
   })
 

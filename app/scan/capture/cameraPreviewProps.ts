@@ -5,7 +5,7 @@ export type CameraStatus = "starting" | "ready" | "denied" | "unavailable"
 
 export interface CameraHandle {
   /** Call it only while the status is "ready". */
-  takePicture(): Promise<ImageHandle>
+  capturePhoto(): Promise<ImageHandle>
 }
 
 export interface CameraPreviewProps {

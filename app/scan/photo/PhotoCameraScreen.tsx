@@ -2,7 +2,7 @@ import type { RouteProps } from "@/hooks/useAppNavigation"
 import { t } from "@/i18n"
 import type { ScanSource } from "@/services/scan/importScan"
 import type { ReactElement } from "react"
-import { SinglePictureCamera } from "../capture/SinglePictureCamera"
+import { SinglePhotoCamera } from "../capture/SinglePhotoCamera"
 import { useScan } from "../useScan"
 
 export function PhotoCameraScreen({ navigation }: RouteProps<"PhotoCamera">): ReactElement {
@@ -12,5 +12,5 @@ export function PhotoCameraScreen({ navigation }: RouteProps<"PhotoCamera">): Re
     if ((await addSources([source])) && navigation.isFocused()) navigation.popTo("PhotoCapture")
   }
 
-  return <SinglePictureCamera title={t("add.photo.label")} onPicture={addPhoto} />
+  return <SinglePhotoCamera title={t("add.photo.label")} onPhoto={addPhoto} />
 }

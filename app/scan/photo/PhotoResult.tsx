@@ -9,7 +9,7 @@ import type { ScanCandidate } from "@/kitchen/scan/scanBatch"
 import type { ReactElement, ReactNode } from "react"
 import type { ViewStyle } from "react-native"
 import { CandidatePanels } from "../candidate/CandidatePanels"
-import { KeepAsPictureButton } from "../candidate/KeepAsPictureButton"
+import { SaveAsImageButton } from "../candidate/SaveAsImageButton"
 import { useCandidate } from "../candidate/useCandidate"
 import { SelectablePhoto } from "./SelectablePhoto"
 
@@ -26,8 +26,8 @@ export function PhotoResult({ candidate, actions, children }: PhotoResultProps):
   const controls = useCandidate("photo", candidate)
   const hasRecipe = hasRecipeText(controls.draft)
 
-  const pictureButton = (
-    <KeepAsPictureButton
+  const saveAsImageButton = (
+    <SaveAsImageButton
       controls={controls}
       onSaved={() => navigation.replace("Recipe", { id: candidate.id })}
     />
@@ -41,7 +41,7 @@ export function PhotoResult({ candidate, actions, children }: PhotoResultProps):
       onPress={controls.openInEditor}
     />
   ) : (
-    pictureButton
+    saveAsImageButton
   )
   const Container = isWide ? Row : Column
   return (
@@ -58,7 +58,7 @@ export function PhotoResult({ candidate, actions, children }: PhotoResultProps):
         </Column>
         <Column fills={isWide}>
           <CandidatePanels controls={controls} />
-          {hasRecipe && <Row>{pictureButton}</Row>}
+          {hasRecipe && <Row>{saveAsImageButton}</Row>}
         </Column>
       </Container>
     </Screen>

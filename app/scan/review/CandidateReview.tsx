@@ -13,7 +13,7 @@ import { type ReactElement, useState } from "react"
 import type { ViewStyle } from "react-native"
 import { RecognitionProgress } from "../RecognitionProgress"
 import { CandidatePanels } from "../candidate/CandidatePanels"
-import { KeepAsPictureButton } from "../candidate/KeepAsPictureButton"
+import { SaveAsImageButton } from "../candidate/SaveAsImageButton"
 import { useCandidate } from "../candidate/useCandidate"
 import { useScan } from "../useScan"
 import { PageButton } from "../viewer/PageButton"
@@ -36,7 +36,7 @@ export function CandidateReview({ candidate }: { candidate: ScanCandidate }): Re
   }
 
   const buttonProps = { grows: true, disabled: isInputDelayed }
-  const pictureButton = <KeepAsPictureButton controls={controls} disabled={isInputDelayed} />
+  const saveAsImageButton = <SaveAsImageButton controls={controls} disabled={isInputDelayed} />
   const decisionButtons = !controls.hasEditorSession && (
     <>
       <Button {...buttonProps} label={t("scan.review.skip")} onPress={controls.skipRecipe} />
@@ -52,7 +52,7 @@ export function CandidateReview({ candidate }: { candidate: ScanCandidate }): Re
           />
         </>
       ) : (
-        pictureButton
+        saveAsImageButton
       )}
     </>
   )
@@ -90,7 +90,7 @@ export function CandidateReview({ candidate }: { candidate: ScanCandidate }): Re
         <CandidatePanels controls={controls} />
         {isCompact && <Row wraps>{decisionButtons}</Row>}
         {isCompact && regroupButton}
-        {hasRecipe && <Row>{pictureButton}</Row>}
+        {hasRecipe && <Row>{saveAsImageButton}</Row>}
         {hasRecipe && <RecognitionProgress mode="stack" />}
       </ReviewLayout>
       {isRegrouping && (

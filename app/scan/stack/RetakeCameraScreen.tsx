@@ -2,7 +2,7 @@ import type { RouteProps } from "@/hooks/useAppNavigation"
 import { t } from "@/i18n"
 import type { ScanSource } from "@/services/scan/importScan"
 import type { ReactElement } from "react"
-import { SinglePictureCamera } from "../capture/SinglePictureCamera"
+import { SinglePhotoCamera } from "../capture/SinglePhotoCamera"
 import { useScan } from "../useScan"
 
 export function RetakeCameraScreen(props: RouteProps<"RetakeCamera">): ReactElement {
@@ -14,5 +14,5 @@ export function RetakeCameraScreen(props: RouteProps<"RetakeCamera">): ReactElem
     if (isReplaced && navigation.isFocused()) navigation.goBack()
   }
 
-  return <SinglePictureCamera title={t("scan.pages.retake")} onPicture={replacePage} />
+  return <SinglePhotoCamera title={t("scan.pages.retake")} onPhoto={replacePage} />
 }

@@ -24,12 +24,12 @@ export type LineKind =
   | "counted" // "2 quinces", "12 High Street"
   | "unmeasured" // "Salt, to taste", "A knob of lard"
   | "food" // "Olive oil", "Banana Bread"
-  | "phrase" // "Sumac", "Margaret"
+  | "phrase" // "Sumac", or a name
   | "heading" // "For the sauce"
   | "instruction" // "Stir well."
   | "cookingProse" // "The dough will be sticky."
   | "prose" // Any other sentence, in any language.
-  | "conversation" // "Hi Jo,", "I hope you are well."
+  | "conversation" // "Hi there,", "I hope you are well."
   | "aside" // See isAside.
 
 const MAX_CLASSIFIED_LENGTH = 400

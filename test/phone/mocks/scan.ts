@@ -1,6 +1,6 @@
 jest.mock("expo-camera", () => {
   const { Component } = jest.requireActual("react")
-  let pictureCount = 0
+  let photoCount = 0
 
   class CameraView extends Component {
     componentDidMount() {
@@ -9,7 +9,7 @@ jest.mock("expo-camera", () => {
 
     async takePictureAsync() {
       const { File, Paths } = jest.requireActual("expo-file-system")
-      const file = new File(Paths.cache, `picture-${++pictureCount}.jpg`)
+      const file = new File(Paths.cache, `picture-${++photoCount}.jpg`)
       file.write("JPEG")
       return { uri: file.uri, width: 3024, height: 4032, format: "jpg" }
     }

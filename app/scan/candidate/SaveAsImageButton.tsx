@@ -5,16 +5,16 @@ import { getGroupContent, hasRecipeText } from "@/kitchen/scan/batchQueries"
 import type { ReactElement } from "react"
 import type { CandidateControls } from "./useCandidate"
 
-interface KeepAsPictureButtonProps {
+interface SaveAsImageButtonProps {
   controls: CandidateControls
   disabled?: boolean
   onSaved?: () => void
 }
 
-export function KeepAsPictureButton(props: KeepAsPictureButtonProps): ReactElement | null {
+export function SaveAsImageButton(props: SaveAsImageButtonProps): ReactElement | null {
   const { controls, disabled, onSaved } = props
-  const [savePicture] = useAsyncAction(async () => {
-    if (await controls.savePicture()) onSaved?.()
+  const [saveImage] = useAsyncAction(async () => {
+    if (await controls.saveImage()) onSaved?.()
   })
   if (controls.hasEditorSession) return null
 
@@ -24,9 +24,9 @@ export function KeepAsPictureButton(props: KeepAsPictureButtonProps): ReactEleme
     <Button
       grows
       variant={isNextStep ? "primary" : "secondary"}
-      label={t("scan.candidate.keepAsPicture")}
+      label={t("scan.candidate.saveAsImage")}
       disabled={disabled || !content}
-      onPress={savePicture}
+      onPress={saveImage}
     />
   )
 }

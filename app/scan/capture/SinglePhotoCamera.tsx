@@ -5,17 +5,17 @@ import type { ReactElement } from "react"
 import { CameraScreen } from "./CameraScreen"
 import { LibraryButton } from "./LibraryButton"
 
-interface SinglePictureCameraProps {
+interface SinglePhotoCameraProps {
   title: string
-  onPicture: (source: ScanSource) => Promise<void>
+  onPhoto: (source: ScanSource) => Promise<void>
 }
 
-export function SinglePictureCamera({ title, onPicture }: SinglePictureCameraProps): ReactElement {
+export function SinglePhotoCamera({ title, onPhoto }: SinglePhotoCameraProps): ReactElement {
   return (
     <CameraScreen
       title={title}
-      onCapture={onPicture}
-      libraryButton={<LibraryButton variant="primary" onPick={([source]) => onPicture(source)} />}
+      onCapture={onPhoto}
+      libraryButton={<LibraryButton variant="primary" onPick={([source]) => onPhoto(source)} />}
     >
       <Text color="textMuted">{t("scan.camera.hint")}</Text>
     </CameraScreen>

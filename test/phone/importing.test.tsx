@@ -66,11 +66,9 @@ test("the phone's model writes a recipe from the captions", async () => {
     .mockImplementation(async ([{ content }]) => [
       { type: "text", text: createModelReply(content) },
     ])
-  jest
-    .mocked(sendMessage)
-    .mockImplementation(async (_messages, options) => ({
-      text: createModelReply(options!.systemPrompt!),
-    }))
+  jest.mocked(sendMessage).mockImplementation(async (_messages, options) => ({
+    text: createModelReply(options!.systemPrompt!),
+  }))
   await importLink("From a Video link", VIDEO_URL)
   expect(await screen.findByDisplayValue("2 cups flour")).toBeOnTheScreen()
 })

@@ -60,7 +60,7 @@ test("Undo brings cleared items back", async ({ page }) => {
 test("Print lists the unchecked items", async ({ page }) => {
   await openTypedList(page)
   const html = await capturePrintedHtml(page)
-  expect(html.match(/(jam|tea)/g)).toEqual(["jam"])
+  expect(html.match(/\b(jam|tea)\b/g)).toEqual(["jam"])
 })
 
 test("Send as text copies the unchecked items where there is no share sheet", async ({ page }) => {

@@ -94,7 +94,7 @@ test("an import that a reload interrupts is completed by a second try", async ({
   const paprikaExport = createPaprikaExport(drafts, (index) => (index === 55 ? photo : undefined))
   const stall = await page.evaluateHandle(() => ({
     reached: new Promise<void>((resolve) => {
-      window.createImageBitmap = () => new Promise(() => resolve())
+      Worker.prototype.postMessage = () => resolve()
     }),
   }))
   await dropFile(page, paprikaExport)

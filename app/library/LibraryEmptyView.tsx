@@ -1,6 +1,6 @@
+import { AddFirstRecipeButton } from "@/components/AddFirstRecipeButton"
 import { Button } from "@/components/Button"
 import { MessageView } from "@/components/MessageView"
-import { useAppNavigation } from "@/hooks/useAppNavigation"
 import { useAsyncAction } from "@/hooks/useAsyncAction"
 import { useSampleRecipes } from "@/hooks/useSampleRecipes"
 import { t } from "@/i18n"
@@ -8,7 +8,6 @@ import type { ReactElement } from "react"
 import type { LibraryView } from "./useLibraryView"
 
 export function LibraryEmptyView({ view }: { view: LibraryView }): ReactElement {
-  const navigation = useAppNavigation()
   const [loadSamples, isLoading] = useAsyncAction(useSampleRecipes().loadSamples)
 
   function resetView(): void {
@@ -33,12 +32,7 @@ export function LibraryEmptyView({ view }: { view: LibraryView }): ReactElement 
       heading={t("library.empty.heading")}
       message={t("library.empty.message")}
     >
-      <Button
-        variant="primary"
-        icon="add"
-        label={t("library.empty.add")}
-        onPress={() => navigation.navigate("Home", { screen: "Add" })}
-      />
+      <AddFirstRecipeButton />
       <Button label={t("library.samples.load")} disabled={isLoading} onPress={loadSamples} />
     </MessageView>
   )

@@ -1,12 +1,10 @@
-import { Button } from "@/components/Button"
+import { AddFirstRecipeButton } from "@/components/AddFirstRecipeButton"
 import { MessageView } from "@/components/MessageView"
-import { useAppNavigation } from "@/hooks/useAppNavigation"
 import { t } from "@/i18n"
 import type { ReactElement } from "react"
 import type { PantryView } from "./usePantryView"
 
 export function PantryEmptyView({ view }: { view: PantryView }): ReactElement {
-  const navigation = useAppNavigation()
   if (view.isLibraryEmpty) {
     return (
       <MessageView
@@ -14,12 +12,7 @@ export function PantryEmptyView({ view }: { view: PantryView }): ReactElement {
         heading={t("pantry.noRecipes.heading")}
         message={t("pantry.noRecipes.message")}
       >
-        <Button
-          variant="primary"
-          icon="add"
-          label={t("library.empty.add")}
-          onPress={() => navigation.navigate("Home", { screen: "Add" })}
-        />
+        <AddFirstRecipeButton />
       </MessageView>
     )
   }
